@@ -1,0 +1,65 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Pool } from 'pg';
+import type { Clock } from './clock';
+import { eventRoutes } from './events/eventRoutes';
+import { healthRoutes } from './health/healthRoutes';
+import { ApiError } from './http/ApiError';
+import { handleError } from './http/handleError';
+import { registerOpenApi } from './http/registerOpenApi';
+import { requireAnonymousId } from './http/requireAnonymousId';
+
+/** Fits the largest valid answer request with every character written as a JSON escape. */
+const BODY_LIMIT_BYTES = 320 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+export interface ServerSettings {
+  /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is believed. */
+  trustedProxies: string[];
+  requestsPerMinute: number;
+}
+
+export interface ServerDependencies {
+  pool: Pool;
+  clock: Clock;
+  logger: FastifyBaseLogger;
+  settings: ServerSettings;
+}
+
+/** Builds the API without listening. The caller applies migrations first and ends `pool` last. */
+export async function buildServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const { pool, clock, logger, settings } = dependencies;
+  const server = fastify({
+    loggerInstance: logger,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustedProxies,
+    frameworkErrors: handleError,
+    // Requests on open connections are served during shutdown; the pool outlives the server.
+    return503OnClosing: false,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler(serializerCompiler);
+  server.setErrorHandler(handleError);
+  server.setNotFoundHandler(() => {
+    throw new ApiError('notFound', 'No route matches this method and path');
+  });
+
+  await server.register(helmet);
+  await server.register(rateLimit, {
+    max: settings.requestsPerMinute,
+    timeWindow: '1 minute',
+    errorResponseBuilder: (_request, { after }) =>
+      new ApiError('rateLimited', `Too many requests from this address; retry in ${after}`),
+  });
+  await registerOpenApi(server);
+
+  server.register(healthRoutes, { pool });
+  server.register(async (scope) => {
+    requireAnonymousId(scope);
+    scope.register(eventRoutes, { pool, clock });
+  });
+  return server;
+}
