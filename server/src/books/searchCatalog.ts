@@ -1,0 +1,73 @@
+import { parseIsbn } from '@hushleaf/contract/isbn';
+import type { Pool } from 'pg';
+import { splitWords } from '../catalog/searchText';
+import {
+  findEditions,
+  findEntries,
+  findWordNeighbors,
+  readQueryStatistics,
+  type CatalogEntry,
+  type EntryQuery,
+} from './catalogQueries';
+import {
+  listSuspects,
+  planCorrectedQueries,
+  planLiteralQueries,
+  planReducedQueries,
+  type Term,
+} from './planQueries';
+import { MATCH_WEIGHTS, rankEntries, scoreEntry, type ScoredEntry } from './rankEntries';
+
+/** Later words still count in ranking, but not in retrieval. */
+const MAX_TERM_COUNT = 16;
+/** Shorter queries are one edit away from too many titles. */
+const MIN_CORRECTED_LENGTH = 3;
+
+function isCloseMatch(match: ScoredEntry): boolean {
+  return match.weight > MATCH_WEIGHTS.approximate;
+}
+
+/** Searches by title, author or ISBN. Returns one entry per work, likeliest first. */
+export async function searchCatalog(pool: Pool, query: string): Promise<CatalogEntry[]> {
+  const isbn13 = parseIsbn(query);
+  if (isbn13) return findEditions(pool, [isbn13]);
+
+  const words = splitWords(query);
+  const prefix = words.at(-1);
+  if (!prefix) return [];
+  const completeWords = [...new Set(words.slice(0, -1))].slice(0, MAX_TERM_COUNT - 1);
+  const statistics = await readQueryStatistics(pool, completeWords, prefix);
+  if (!statistics) return [];
+  const terms: Term[] = [
+    ...completeWords.map((word, index) => ({
+      word,
+      expression: word,
+      entryCount: statistics.wordCounts[index] ?? 0,
+    })),
+    { word: prefix, expression: `${prefix}:*`, entryCount: statistics.prefixCount },
+  ];
+
+  const queryKey = words.join('');
+  const findMatches = async (queries: EntryQuery[], minWeight = MATCH_WEIGHTS.approximate) =>
+    (await findEntries(pool, queries)).map((entry) => scoreEntry(entry, queryKey, minWeight));
+
+  const literal = await findMatches(planLiteralQueries(words, terms), MATCH_WEIGHTS.words);
+  const bestScore = Math.max(0, ...literal.map((match) => match.score));
+  const maxCorrectedScore = MATCH_WEIGHTS.wholeWithTypo * (statistics.maxPopularity + 1);
+  if (bestScore >= maxCorrectedScore || queryKey.length < MIN_CORRECTED_LENGTH) {
+    return rankEntries(literal);
+  }
+
+  const suspectWords = listSuspects(terms).flatMap(({ word }) => (word.length > 1 ? word : []));
+  const neighbors = await findWordNeighbors(pool, suspectWords);
+  const corrected = await findMatches(planCorrectedQueries(words, terms, neighbors));
+  if (literal.length > 0) {
+    // The text as typed has results, so a correction joins them only if it is likelier.
+    const likelier = corrected.filter((match) => isCloseMatch(match) && match.score > bestScore);
+    return rankEntries([...literal, ...likelier]);
+  }
+  if (corrected.some(isCloseMatch)) return rankEntries(corrected);
+
+  const reduced = await findMatches(planReducedQueries(terms));
+  return rankEntries([...corrected, ...reduced.filter(isCloseMatch)]);
+}
