@@ -45,7 +45,10 @@ export interface CloudStorage {
   getAccountState(): Promise<CloudAccountState>;
   /** Shows Google's consent screen if needed (iCloud has none) and returns the resulting state. */
   requestConsent(): Promise<CloudAccountState>;
-  /** Lists the files of every install, in no order. A failed lookup rejects; it is never empty. */
+  /**
+   * Lists the files of every install, in no order. A failed lookup rejects. Just after an install,
+   * iCloud can still be synchronizing its index, so a later call can return more files.
+   */
   listFiles(): Promise<CloudFile[]>;
   /**
    * Creates or replaces `name` atomically: other devices see the old content or the complete new
