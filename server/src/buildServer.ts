@@ -3,13 +3,19 @@ import rateLimit from '@fastify/rate-limit';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
+import type { AnswerProvider } from './answers/answerProvider';
+import { answerRoutes } from './answers/answerRoutes';
 import type { Clock } from './clock';
+import type { CoverSource } from './covers/coverSource';
 import { eventRoutes } from './events/eventRoutes';
 import { healthRoutes } from './health/healthRoutes';
 import { ApiError } from './http/ApiError';
 import { handleError } from './http/handleError';
 import { registerOpenApi } from './http/registerOpenApi';
 import { requireAnonymousId } from './http/requireAnonymousId';
+import type { ReceiptVerifiers } from './subscriptions/receiptVerifier';
+import { subscriptionRoutes } from './subscriptions/subscriptionRoutes';
+import { createSubscriptionService } from './subscriptions/subscriptionService';
 
 /** Fits the largest valid answer request with every character written as a JSON escape. */
 const BODY_LIMIT_BYTES = 320 * 1024;
@@ -18,19 +24,30 @@ const REQUEST_TIMEOUT_MS = 30_000;
 export interface ServerSettings {
   /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is believed. */
   trustedProxies: string[];
+  /** Like the next three, a limit per client address and instance. It covers all other routes. */
   requestsPerMinute: number;
+  coversPerMinute: number;
+  receiptsPerMinute: number;
+  questionsPerHour: number;
+  /** Cloud answers per UTC day, over all readers and instances. */
+  dailyAnswerCap: number;
 }
 
 export interface ServerDependencies {
   pool: Pool;
   clock: Clock;
   logger: FastifyBaseLogger;
+  receiptVerifiers: ReceiptVerifiers;
+  answerProvider: AnswerProvider | null;
+  coverSource: CoverSource | null;
   settings: ServerSettings;
 }
 
 /** Builds the API without listening. The caller applies migrations first and ends `pool` last. */
 export async function buildServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
-  const { pool, clock, logger, settings } = dependencies;
+  const { pool, clock, logger, answerProvider, settings } = dependencies;
+  const { receiptsPerMinute, questionsPerHour, dailyAnswerCap } = settings;
+  const subscriptionService = createSubscriptionService(dependencies);
   const server = fastify({
     loggerInstance: logger,
     bodyLimit: BODY_LIMIT_BYTES,
@@ -47,6 +64,11 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
     throw new ApiError('notFound', 'No route matches this method and path');
   });
 
+  // A keep-alive connection that is busy when shutdown starts would otherwise stay open.
+  server.addHook('onSend', async (_request, reply) => {
+    if (!server.server.listening) reply.header('connection', 'close');
+  });
+
   await server.register(helmet);
   await server.register(rateLimit, {
     max: settings.requestsPerMinute,
@@ -60,6 +82,15 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
   server.register(async (scope) => {
     requireAnonymousId(scope);
     scope.register(eventRoutes, { pool, clock });
+    scope.register(subscriptionRoutes, { subscriptionService, receiptsPerMinute });
+    scope.register(answerRoutes, {
+      pool,
+      clock,
+      subscriptionService,
+      answerProvider,
+      questionsPerHour,
+      dailyAnswerCap,
+    });
   });
   return server;
 }

@@ -9,6 +9,7 @@ import { createLogger } from '@hushleaf/server/createLogger';
 import { applyMigrations } from '@hushleaf/server/database/applyMigrations';
 import { createPool } from '@hushleaf/server/database/createPool';
 import { createTemporaryDatabase } from '../../../dev/server/databaseAdministration';
+import { UNLIMITED_SETTINGS } from '../../../dev/server/unlimitedSettings';
 
 /** Creates a migrated database. `drop` ends the pool and deletes the database. */
 export async function createTestDatabase() {
@@ -26,7 +27,10 @@ export function buildTestServer({ settings, ...dependencies }: Overrides) {
   return buildServer({
     clock: systemClock,
     logger: createLogger('silent'),
-    settings: { trustedProxies: [], requestsPerMinute: 1e9, ...settings },
+    receiptVerifiers: {},
+    answerProvider: null,
+    coverSource: null,
+    settings: { ...UNLIMITED_SETTINGS, ...settings },
     ...dependencies,
   });
 }
