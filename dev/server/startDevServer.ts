@@ -5,6 +5,8 @@ import { createLogger } from '@hushleaf/server/createLogger';
 import { applyMigrations } from '@hushleaf/server/database/applyMigrations';
 import { createPool } from '@hushleaf/server/database/createPool';
 import { composeAnswer } from '../fakes/composeAnswer';
+import { createGeneratedCoverSource } from './catalog/generatedCoverSource';
+import { seedCatalog } from './catalog/seedCatalog';
 import { createDatabaseIfMissing } from './databaseAdministration';
 import { createDevStore } from './store/createDevStore';
 import { UNLIMITED_SETTINGS } from './unlimitedSettings';
@@ -27,6 +29,7 @@ export async function startDevServer({ databaseUrl, port, logLevel = 'silent' }:
   await applyMigrations(databaseUrl);
   const pool = createPool(databaseUrl, { statementTimeoutMs: 60_000 });
   try {
+    await seedCatalog(pool);
     const store = await createDevStore(pool, systemClock);
     const server = await buildServer({
       pool,
@@ -34,7 +37,7 @@ export async function startDevServer({ databaseUrl, port, logLevel = 'silent' }:
       logger: createLogger(logLevel),
       receiptVerifiers: { appStore: store.verifier },
       answerProvider: { generateAnswer: async ({ prompt }) => composeAnswer(prompt) },
-      coverSource: null,
+      coverSource: createGeneratedCoverSource(),
       settings: UNLIMITED_SETTINGS,
     });
     server.register(cors, { origin: LOCAL_ORIGIN_PATTERN, maxAge: 600 });

@@ -5,7 +5,9 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Pool } from 'pg';
 import type { AnswerProvider } from './answers/answerProvider';
 import { answerRoutes } from './answers/answerRoutes';
+import { bookRoutes } from './books/bookRoutes';
 import type { Clock } from './clock';
+import { coverRoutes } from './covers/coverRoutes';
 import type { CoverSource } from './covers/coverSource';
 import { eventRoutes } from './events/eventRoutes';
 import { healthRoutes } from './health/healthRoutes';
@@ -45,7 +47,7 @@ export interface ServerDependencies {
 
 /** Builds the API without listening. The caller applies migrations first and ends `pool` last. */
 export async function buildServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
-  const { pool, clock, logger, answerProvider, settings } = dependencies;
+  const { pool, clock, logger, answerProvider, coverSource, settings } = dependencies;
   const { receiptsPerMinute, questionsPerHour, dailyAnswerCap } = settings;
   const subscriptionService = createSubscriptionService(dependencies);
   const server = fastify({
@@ -80,7 +82,13 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
 
   server.register(healthRoutes, { pool });
   server.register(async (scope) => {
+    // Only the first limiter to see a request applies, so this one replaces the global limit.
+    scope.addHook('onRequest', scope.rateLimit({ max: settings.coversPerMinute }));
+    scope.register(coverRoutes, { coverSource });
+  });
+  server.register(async (scope) => {
     requireAnonymousId(scope);
+    scope.register(bookRoutes, { pool, hasCoverSource: coverSource !== null });
     scope.register(eventRoutes, { pool, clock });
     scope.register(subscriptionRoutes, { subscriptionService, receiptsPerMinute });
     scope.register(answerRoutes, {

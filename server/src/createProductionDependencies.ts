@@ -3,6 +3,7 @@ import { createOpenAiProvider } from './answers/openAiProvider';
 import type { ServerDependencies } from './buildServer';
 import { systemClock } from './clock';
 import type { Configuration } from './configuration';
+import { createHttpCoverSource } from './covers/httpCoverSource';
 import { createLogger } from './createLogger';
 import { createPool } from './database/createPool';
 import { createAppStoreVerifier } from './subscriptions/appStoreVerifier';
@@ -58,7 +59,9 @@ export function createProductionDependencies(configuration: Configuration): Serv
         maxOutputTokens: ai.AI_MAX_OUTPUT_TOKENS,
         tokenLimitParameter: ai.AI_TOKEN_LIMIT_PARAMETER,
       }),
-    coverSource: null,
+    coverSource: core.COVER_SOURCE_URL
+      ? createHttpCoverSource({ baseUrl: core.COVER_SOURCE_URL })
+      : null,
     settings: {
       trustedProxies: core.TRUSTED_PROXIES,
       requestsPerMinute: core.REQUESTS_PER_MINUTE,

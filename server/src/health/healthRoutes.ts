@@ -3,7 +3,7 @@ import type { Pool } from 'pg';
 import { z } from 'zod';
 
 const createProbeOptions = (summary: string) => ({
-  logLevel: 'warn' as const,
+  logLevel: 'silent' as const,
   config: { rateLimit: false as const },
   schema: { summary, response: { 200: z.object({ status: z.literal('ok') }) } },
 });

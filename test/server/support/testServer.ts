@@ -39,3 +39,46 @@ export function buildTestServer({ settings, ...dependencies }: Overrides) {
 export function createBearerHeaders() {
   return { authorization: `Bearer ${randomUUID()}` };
 }
+
+/** Returns a client of `server` that has its own anonymous ID. */
+export function createTestClient(server, headers = createBearerHeaders()) {
+  return {
+    headers,
+    get: (url) => server.inject({ url, headers }),
+    post: (url, payload) => server.inject({ method: 'POST', url, headers, payload }),
+  };
+}
+
+/** Returns the status and any error code of an injected response, such as `429 rateLimited`. */
+export function formatOutcome(response) {
+  const { statusCode } = response;
+  return statusCode < 400 ? String(statusCode) : `${statusCode} ${response.json().error.code}`;
+}
+
+/** Returns a logger and a function that reads everything it has written. */
+export function createRecordingLogger() {
+  const lines: string[] = [];
+  return {
+    logger: createLogger('info', { write: (line) => lines.push(line) }),
+    readLog: () => lines.join(''),
+  };
+}
+
+/** Returns every row of the `public` schema as text. */
+export async function dumpDatabase(pool) {
+  const { rows } = await pool.query(`select tablename from pg_tables where schemaname = 'public'`);
+  const tables = await Promise.all(rows.map(({ tablename }) => pool.query(`table ${tablename}`)));
+  return JSON.stringify(tables.map((table) => table.rows));
+}
+
+export const SAMPLE_QUESTION = {
+  question: 'Why does Dorothea marry Casaubon?',
+  notes: [
+    { id: 'note-a', bookTitle: 'Emma', text: 'The picnic on Box Hill goes badly.' },
+    {
+      id: 'note-b',
+      bookTitle: 'Middlemarch',
+      text: 'Slow start. Dorothea mistakes Mr. Casaubon for a great mind.',
+    },
+  ],
+};
