@@ -58,3 +58,8 @@ export function transformShape(
 ): string {
   return `<g transform="translate(${x} ${y}) rotate(${angle}) scale(${scale})">${content}</g>`;
 }
+
+/** Draws `content` and its reflection in the y axis. */
+export function drawSymmetricPair(content: string): string {
+  return `${content}<g transform="scale(-1 1)">${content}</g>`;
+}

@@ -1,8 +1,28 @@
 import type { Sharp } from 'sharp';
 
 import { drawFlower, drawLeaf, drawSprig } from '../plants';
-import { drawCircle, drawGrid, fillPath, strokePath, transformShape } from '../svg';
+import { getCyclicItem } from '../random';
+import {
+  drawCircle,
+  drawGrid,
+  drawSymmetricPair,
+  fillPath,
+  strokePath,
+  transformShape,
+} from '../svg';
 import { CANVAS_PATH, renderShapes } from './canvas';
+
+function drawHalfDropPattern(motifs: string[]): string {
+  return drawGrid(3, 5, (column, row) =>
+    transformShape(
+      getCyclicItem(motifs, column),
+      108 + column * 432,
+      row * 840 - (column % 2) * 420,
+      0,
+      1.6,
+    ),
+  );
+}
 
 export function renderBotanical(): Sharp {
   const fern = drawSprig('#22503f', [drawLeaf('#22503f')], 18, 0.42);
@@ -18,23 +38,22 @@ export function renderBotanical(): Sharp {
     7,
     0.5,
   );
-  const halfBouquet =
+  const halfFoliage =
     transformShape(fern, 10, 40, 22, 1.2) +
     transformShape(fern, 10, 190, 58, 1.05) +
-    transformShape(fern, 60, 20, 78, 0.85) +
+    transformShape(fern, 60, 20, 78, 0.85);
+  const halfBouquet =
     transformShape(berries, 4, 20, 24, 0.82) +
     transformShape(laurel, 0, 170, 32, 1.05) +
     transformShape(drawLeaf('#5c8d68', '#487a5b'), 0, 226, 52, 0.62) +
-    transformShape(drawFlower('#e6dcbc', '#d9a752', 5), 222, -26, 0, 0.44);
+    transformShape(drawFlower('#e6dcbc', '#d9a752', 5), 186, -34, 0, 0.44);
   const drawBouquet = (outerColor: string, innerColor: string) =>
-    `${halfBouquet}<g transform="scale(-1 1)">${halfBouquet}</g>` +
+    drawSymmetricPair(halfBouquet) +
     strokePath('M0 250V-130', '#7fa37a', 4) +
     transformShape(drawFlower(outerColor, outerColor, 10), 0, -150, 0, 1.2) +
     transformShape(drawFlower(innerColor, '#8a5a2b', 10), 0, -150, 18, 0.86);
-  const pattern = drawGrid(3, 5, (column, row) => {
-    const bouquet =
-      column % 2 ? drawBouquet('#c9776a', '#e8ab98') : drawBouquet('#c9b98a', '#efe6c8');
-    return transformShape(bouquet, 108 + column * 432, row * 840 - (column % 2) * 420, 0, 1.6);
-  });
-  return renderShapes(fillPath(CANVAS_PATH, '#14362e') + `<g opacity="0.72">${pattern}</g>`);
+  const pattern =
+    drawHalfDropPattern([drawSymmetricPair(halfFoliage)]) +
+    drawHalfDropPattern([drawBouquet('#dcc48e', '#fff0cc'), drawBouquet('#e07f72', '#fbb4a0')]);
+  return renderShapes(`${fillPath(CANVAS_PATH, '#14362e')}<g opacity="0.72">${pattern}</g>`);
 }

@@ -4,19 +4,19 @@ import { getCyclicItem } from '../random';
 import { createNoise, mixColors, parseColor, renderPixels, type Rgb } from './canvas';
 
 const INK_COLORS = [
-  '#1f3a5c',
-  '#1f3a5c',
-  '#37647f',
-  '#a9a48f',
-  '#8a3444',
-  '#6b2639',
-  '#a87c4c',
-  '#1f3a5c',
-  '#2c5870',
-  '#58868e',
+  '#33204d',
+  '#4d2c63',
+  '#6b3a72',
+  '#4d2c63',
+  '#a9825f',
+  '#6e3558',
+  '#522850',
+  '#7d5286',
+  '#3b2c60',
+  '#55488a',
 ].map(parseColor);
-const COMB_SPACING = 180;
-const BAND_HEIGHT = 46;
+const COMB_SPACING = 150;
+const BAND_HEIGHT = 34;
 
 export function renderMarbled(): Sharp {
   const sampleNoise = createNoise('marbled');
@@ -24,7 +24,7 @@ export function renderMarbled(): Sharp {
   /** Maps a point back through a wave and a comb stroke to the horizontal band that it came from. */
   function sampleInk(x: number, y: number): Rgb {
     const combX = x + 84 * Math.sin(y / 200) + 50 * sampleNoise(x / 600, y / 700);
-    const drag = 220 * (Math.abs(Math.sin((Math.PI * combX) / COMB_SPACING)) + 0.02) ** 0.55;
+    const drag = 190 * (Math.abs(Math.sin((Math.PI * combX) / COMB_SPACING)) + 0.02) ** 0.55;
     const sourceY = y - drag + 60 * Math.sin(combX / 130);
     const band =
       (sourceY + 110 * sampleNoise(combX / 520 + 5, sourceY / 480, 2)) / BAND_HEIGHT + 100;

@@ -5,6 +5,7 @@ import {
   drawGrid,
   drawRectangle,
   drawSeries,
+  drawSymmetricPair,
   fillPath,
   strokePath,
   transformShape,
@@ -62,7 +63,7 @@ export const ORNAMENTAL_LAYOUTS: Record<string, Layout> = {
         strokePath('M0 154A154 154 0 0 1-65-140', secondary, 2) +
         drawSeries(12, (index) => transformShape(leafPair, 0, 0, 10 + index * 13.2));
       return (
-        transformShape(`${branch}<g transform="scale(-1 1)">${branch}</g>`, 200, 262) +
+        transformShape(drawSymmetricPair(branch), 200, 262) +
         transformShape(drawFlower(light, accent, 8), 200, 418, 0, 0.52) +
         drawCircle(200, 104, 5, light)
       );
