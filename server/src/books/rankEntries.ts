@@ -9,20 +9,26 @@ import { ARTICLES, RESULT_LIMIT } from './planQueries';
  */
 export const MATCH_WEIGHTS = {
   /** The whole title, an author's whole name, or the title together with an author. */
-  whole: 3000,
+  whole: 2000,
   /** The start of a whole form. The weight rises towards `maxPrefix` with the share typed. */
   maxPrefix: 100,
-  minPrefix: 10,
-  surname: 30,
-  wholeWithTypo: 15,
+  minPrefix: 30,
+  surname: 60,
+  wholeWithTypo: 25,
   /** Consecutive words from inside the title. */
   phrase: 3,
   /** Every word, in any position. */
   words: 1,
-  partWithTypo: 0.1,
+  surnameWithTypo: 0.8,
+  prefixWithTypo: 0.2,
   /** Found only by a corrected or reduced query, and in none of the forms above. */
   approximate: 0.001,
 };
+
+/** Multipliers for forms other than the printed title, so that a book printed that way wins. */
+const NO_SUBTITLE_FACTOR = 0.3;
+const REWORDED_FACTOR = 0.15;
+const PARTIAL_NAME_FACTOR = 0.3;
 
 export interface ScoredEntry {
   entry: CatalogEntry;
@@ -34,14 +40,17 @@ export interface ScoredEntry {
   duplicateKey: string;
 }
 
-function listTitleForms(titleWords: string[], title: string): string[] {
-  const mainTitle = getMainTitle(title);
-  return (mainTitle === title ? [titleWords] : [titleWords, splitWords(mainTitle)])
-    .flatMap((words) => [words, ARTICLES.has(words[0] ?? '') ? words.slice(1) : ['the', ...words]])
+/** Lists a title as printed, and reworded: with or without a leading article and "and". */
+function listTitleForms(title: string, factor: number) {
+  const printed = splitWords(title);
+  return [printed, ARTICLES.has(printed[0] ?? '') ? printed.slice(1) : ['the', ...printed]]
     .flatMap((words) =>
       words.includes('and') ? [words, words.filter((word) => word !== 'and')] : [words],
     )
-    .map((words) => words.join(''));
+    .map((words) => ({
+      key: words.join(''),
+      factor: factor * (words === printed ? 1 : REWORDED_FACTOR),
+    }));
 }
 
 function listNameForms(words: string[]): string[] {
@@ -63,42 +72,46 @@ function getFormWeight(queryKey: string, form: string): number {
     return minPrefix + (maxPrefix - minPrefix) * (queryKey.length / form.length) ** 2;
   }
   if (isWithinOneEdit(queryKey, form)) return MATCH_WEIGHTS.wholeWithTypo;
-  return isPrefixWithTypo(queryKey, form) ? MATCH_WEIGHTS.partWithTypo : 0;
+  return isPrefixWithTypo(queryKey, form) ? MATCH_WEIGHTS.prefixWithTypo : 0;
 }
 
 /** Scores `entry` for the query whose joined words are `queryKey`, at no less than `minWeight`. */
 export function scoreEntry(entry: CatalogEntry, queryKey: string, minWeight: number): ScoredEntry {
-  const titleWords = splitWords(entry.title);
+  const mainTitle = getMainTitle(entry.title);
+  const titles = listTitleForms(entry.title, 1);
+  if (mainTitle !== entry.title) titles.push(...listTitleForms(mainTitle, NO_SUBTITLE_FACTOR));
   const authorWords = entry.authors.map(splitWords);
-  const titles = listTitleForms(titleWords, entry.title);
   const names = authorWords.flatMap(listNameForms);
   const surnames = authorWords.map((words) => words.at(-1) ?? '');
 
-  const nameWeight = Math.max(0, ...names.map((name) => getFormWeight(queryKey, name)));
-  const weights = [minWeight, nameWeight];
-  if (titles.some((title) => title.includes(queryKey))) weights.push(MATCH_WEIGHTS.phrase);
+  const weights = [minWeight];
+  let wholeNameWeight = 0;
+  for (const name of names) {
+    const weight = getFormWeight(queryKey, name);
+    if (isWithinOneEdit(queryKey, name)) wholeNameWeight = Math.max(wholeNameWeight, weight);
+    else weights.push(PARTIAL_NAME_FACTOR * weight);
+  }
   for (const surname of surnames) {
     if (surname === queryKey) weights.push(MATCH_WEIGHTS.surname);
-    else if (isWithinOneEdit(queryKey, surname)) weights.push(MATCH_WEIGHTS.partWithTypo);
+    else if (isWithinOneEdit(queryKey, surname)) weights.push(MATCH_WEIGHTS.surnameWithTypo);
   }
-  for (const [index, title] of titles.entries()) {
-    const forms = [title];
+  for (const { key, factor } of titles) {
+    const forms = [key];
     // A combined form applies only if the query extends past its first part.
     for (const name of [...names, ...surnames]) {
-      if (queryKey.length > title.length) forms.push(title + name, `${title}by${name}`);
-      if (queryKey.length > name.length) forms.push(name + title);
+      if (queryKey.length > key.length) forms.push(key + name, `${key}by${name}`);
+      if (queryKey.length > name.length) forms.push(name + key);
     }
-    const weight = Math.max(...forms.map((form) => getFormWeight(queryKey, form)));
-    // The title as printed outranks another book's shortened or extended title.
-    weights.push(index === 0 && weight === MATCH_WEIGHTS.whole ? 4 * weight : weight);
+    weights.push(factor * Math.max(...forms.map((form) => getFormWeight(queryKey, form))));
+    if (key.includes(queryKey)) weights.push(factor * MATCH_WEIGHTS.phrase);
   }
-  const weight = Math.max(...weights);
+  const weight = Math.max(wholeNameWeight, ...weights);
   return {
     entry,
     weight,
     score: weight * (entry.popularity + 1),
-    isAuthorMatch: weight === nameWeight && names.some((name) => isWithinOneEdit(queryKey, name)),
-    duplicateKey: names[0] ? `${titles[0]} ${names[0]}` : entry.workId,
+    isAuthorMatch: weight === wholeNameWeight,
+    duplicateKey: names[0] ? `${titles[0]?.key} ${names[0]}` : entry.workId,
   };
 }
 

@@ -7,9 +7,9 @@ const MAX_PAGE_COUNT = 50_000;
 const MAX_INTEGER = 2 ** 31 - 1;
 const MAX_YEAR = new Date().getFullYear() + 2;
 
-const KEY_PATTERN = /^\/(?:books|works|authors|[ab])\/(OL\w{1,40})$/;
+const KEY_PATTERN = /^\/(?:books|works|authors|[ab])\/(\w{1,60})$/;
 /** A ratings or reading-log row: work key, edition key, rating or shelf, date. */
-const EVENT_ROW_PATTERN = /^\/works\/(OL\w{1,40})\t[^\t]*\t[^\t]+\t\d{4}-\d\d-\d\d[^\t]*$/;
+const EVENT_ROW_PATTERN = /^\/works\/(\w{1,60})\t[^\t]*\t[^\t]+\t\d{4}-\d\d-\d\d[^\t]*$/;
 const YEAR_PATTERN = /(?<!\d)[12]\d{3}(?!\d)/g;
 const ISBN_PATTERN = /(?<!\d)(?:97[89][- ]?)?(?:\d[- ]?){9}[\dX](?!\d)/gi;
 /** Matches the 188 of "xi, 188 p., [16] p. of plates". "p. l." counts preliminary leaves. */

@@ -52,7 +52,7 @@ export async function stageDumpFile(
       if (row.kind !== 'bad') {
         report.rowCounts[row.kind] = (report.rowCounts[row.kind] ?? 0) + 1;
         if (row.kind !== 'ignored') batches[row.table].push(row.values);
-      } else if (isTerminated || lineNumber === 1) {
+      } else if (isTerminated || Object.keys(report.rowCounts).length === 0) {
         (report.badRows[row.reason] ??= { rowCount: 0, firstLineNumber: lineNumber }).rowCount++;
       } else {
         throw new Error(`unexpected end of file in line ${lineNumber}`);
