@@ -12,6 +12,7 @@ import type { CoverSource } from './covers/coverSource';
 import { eventRoutes } from './events/eventRoutes';
 import { healthRoutes } from './health/healthRoutes';
 import { ApiError } from './http/ApiError';
+import { drainConnectionsOnClose } from './http/drainConnectionsOnClose';
 import { handleError } from './http/handleError';
 import { registerOpenApi } from './http/registerOpenApi';
 import { requireAnonymousId } from './http/requireAnonymousId';
@@ -66,10 +67,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
     throw new ApiError('notFound', 'No route matches this method and path');
   });
 
-  // A keep-alive connection that is busy when shutdown starts would otherwise stay open.
-  server.addHook('onSend', async (_request, reply) => {
-    if (!server.server.listening) reply.header('connection', 'close');
-  });
+  drainConnectionsOnClose(server);
 
   await server.register(helmet);
   await server.register(rateLimit, {

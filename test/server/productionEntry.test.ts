@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
@@ -30,7 +31,10 @@ let database, modelEndpoint;
 beforeAll(async () => {
   database = await createTestDatabase();
   modelEndpoint = await startLocalEndpoint((_request, response) => pendingResponses.push(response));
-  writeFileSync(path.join(workingDirectory, 'key.p8'), generatePemKeyPair().privateKey);
+  const { privateKey } = generatePemKeyPair();
+  const serviceAccount = { client_email: 'server@example.com', private_key: privateKey };
+  writeFileSync(path.join(workingDirectory, 'key.json'), JSON.stringify(serviceAccount));
+  writeFileSync(path.join(workingDirectory, 'key.p8'), privateKey);
   writeFileSync(path.join(workingDirectory, 'root.cer'), createCertificateChain().rootCertificate);
 });
 afterAll(async () => {
@@ -63,6 +67,7 @@ async function startProductionServer() {
         APP_STORE_KEY_ID: 'KEY',
         APP_STORE_KEY_FILE: 'key.p8',
         APP_STORE_ROOT_CERTIFICATE_FILES: 'root.cer',
+        GOOGLE_PLAY_KEY_FILE: 'key.json',
       },
     },
   );
@@ -73,11 +78,13 @@ async function startProductionServer() {
   const headers = { ...createBearerHeaders(), 'content-type': 'application/json' };
   const post = (route, body) =>
     fetch(url + route, { method: 'POST', headers, body: JSON.stringify(body) });
-  return { child, headers, post, readLog: () => log, exit: once(child, 'exit') };
+  return { child, url, headers, post, readLog: () => log, exit: once(child, 'exit') };
 }
 
 test('refuses unsigned receipts, and on SIGTERM finishes its requests before exiting', async () => {
-  const { child, post, readLog, exit } = await startProductionServer();
+  const { child, url, post, readLog, exit } = await startProductionServer();
+  // A connection that never sends a request must not delay the exit.
+  await once(connect(Number(new URL(url).port), '127.0.0.1').resume(), 'connect');
   const receipt = `${encodeSegment({ alg: 'none' })}.${encodeSegment({ environment: 'Xcode', bundleId: 'app.hushleaf' })}.`;
   expect((await post('/subscription/receipts', { store: 'appStore', receipt })).status).toBe(400);
   expect((await post('/dev/store/1', { operation: 'query' })).status).toBe(404);
