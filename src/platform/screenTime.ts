@@ -1,6 +1,8 @@
+import { CodedError } from './codedError';
+
 /**
- * `notDetermined` means that the reader has not been asked. iOS can also report it briefly after
- * launch, so only `denied` proves that access was refused or revoked.
+ * iOS can report `notDetermined` after every launch, until `requestAuthorization` is called. So only
+ * `denied` proves that access was refused or revoked, and `notDetermined` does not imply first use.
  */
 export type ScreenTimeAuthorization = 'notDetermined' | 'denied' | 'authorized';
 
@@ -46,15 +48,7 @@ export const SCREEN_TIME_ERROR_CODES = [
 export type ScreenTimeErrorCode = (typeof SCREEN_TIME_ERROR_CODES)[number];
 
 /** The rejection value of every `ScreenTime` method. */
-export class ScreenTimeError extends Error {
-  override readonly name = 'ScreenTimeError';
-  readonly code: ScreenTimeErrorCode;
-
-  constructor(code: ScreenTimeErrorCode, message: string, options?: ErrorOptions) {
-    super(message, options);
-    this.code = code;
-  }
-}
+export class ScreenTimeError extends CodedError<ScreenTimeErrorCode> {}
 
 /** Blocks the reader's chosen apps until a deadline that the platform enforces by itself. */
 export interface ScreenTime {
@@ -63,6 +57,7 @@ export interface ScreenTime {
 
   /**
    * Asks for access, and resolves when the reader has answered. Shows nothing if already authorized.
+   * Call it before the picker and before starting a session; reconciliation does not need it.
    * iOS shows the system prompt; Android shows a screen that leads to the usage-access and
    * display-over-apps settings. A refusal resolves with `denied`.
    */

@@ -1,0 +1,6 @@
+const { createTargetConfig } = require('../createTargetConfig');
+
+module.exports = createTargetConfig({
+  type: 'widget',
+  name: 'HushleafWidget',
+});
