@@ -1,0 +1,3 @@
+export function BarcodeScanner() {
+  return null;
+}

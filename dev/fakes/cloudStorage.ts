@@ -1,0 +1,6 @@
+import type { CloudStorage } from '@/platform/cloudStorage';
+import type { FakeContext } from './device';
+
+export function createFakeCloudStorage(_context: FakeContext) {
+  return {} as CloudStorage;
+}

@@ -1,0 +1,70 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { sql } from 'drizzle-orm';
+import { createDatabase, type Database } from '@/db/database';
+import { insertLibraryRecords } from '@/db/repositories/libraryRecordsRepository';
+import type { LibraryRecords } from '@/domain/libraryRecords';
+import { documentPicker } from '@/platform/common/documentPicker';
+import { createNetwork } from '@/platform/common/network';
+import { photos } from '@/platform/common/photos';
+import { openSqliteConnection } from '@/platform/common/sqlite';
+import type { AppDependencies } from '@/services/dependencies';
+import { BarcodeScanner } from '../browser/BarcodeScanner';
+import { browserCoverPalette } from '../browser/coverPalette';
+import { DatePicker } from '../browser/DatePicker';
+import { PhotoCamera } from '../browser/PhotoCamera';
+import { loadStoredFiles } from '../browser/storage';
+import { device, openApp } from './device';
+
+const filesLoaded = loadStoredFiles().then((files) =>
+  files.forEach(([path, blob]) => device.files.blobs.set(path, blob)),
+);
+createNetwork().subscribe(({ isConnected }) =>
+  device.network.state.setState({ isHostConnected: isConnected }),
+);
+
+const firstOpen = Promise.withResolvers<Database>();
+let latestDatabase: Database | undefined;
+let statementCount = 0;
+
+/** Returns the database that the app has open, waiting for its launch if necessary. */
+async function getDatabase(): Promise<Database> {
+  const database = latestDatabase ?? (await firstOpen.promise);
+  // The app enqueues its migration in the microtasks that follow the opening.
+  await new Promise((resolve) => setTimeout(resolve));
+  return database;
+}
+
+export const appDependencies: AppDependencies = {
+  ...device,
+  async openDatabase(fileName) {
+    await filesLoaded;
+    const connection = await openSqliteConnection(fileName);
+    latestDatabase = await createDatabase({
+      queryRows(statement, params) {
+        statementCount++;
+        return connection.queryRows(statement, params);
+      },
+    });
+    firstOpen.resolve(latestDatabase);
+    return latestDatabase;
+  },
+  components: { BarcodeScanner, DatePicker, PhotoCamera },
+  coverPalette: browserCoverPalette,
+  documentPicker,
+  flagStorage: AsyncStorage,
+  photos,
+};
+
+export async function seedLibrary(records: Partial<LibraryRecords>): Promise<void> {
+  await (await getDatabase()).write((executor) => insertLibraryRecords(executor, records));
+}
+
+/** Runs one SQL statement on the app's database. After a write, the app's screens refresh. */
+export async function runSql(statement: string): Promise<unknown[][]> {
+  return (await getDatabase()).write((executor) => executor.values(sql.raw(statement)));
+}
+
+// For browser tests, benchmarks and the console.
+Object.assign(globalThis, {
+  hushleaf: { device, openApp, seedLibrary, runSql, getStatementCount: () => statementCount },
+});

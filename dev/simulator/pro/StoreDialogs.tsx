@@ -1,0 +1,3 @@
+export function StoreDialogs() {
+  return null;
+}

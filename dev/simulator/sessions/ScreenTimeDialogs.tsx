@@ -1,0 +1,3 @@
+export function ScreenTimeDialogs() {
+  return null;
+}

@@ -1,0 +1,69 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '@/App';
+import { createDatabase } from '@/db/database';
+import { documentPicker } from '@/platform/common/documentPicker';
+import { createNetwork } from '@/platform/common/network';
+import { photos } from '@/platform/common/photos';
+import { openSqliteConnection } from '@/platform/common/sqlite';
+import { createBilling } from '@/platform/native/billing';
+import { BarcodeScanner, PhotoCamera } from '@/platform/native/cameraViews';
+import { createCloudStorage } from '@/platform/native/cloudStorage';
+import { coverPalette } from '@/platform/native/coverPalette';
+import { DatePicker } from '@/platform/native/DatePicker';
+import { files } from '@/platform/native/files';
+import { lifecycle } from '@/platform/native/lifecycle';
+import { createNotifications } from '@/platform/native/notifications';
+import { createOnDeviceAi } from '@/platform/native/onDeviceAi';
+import { permissions } from '@/platform/native/permissions';
+import { createScreenTime } from '@/platform/native/screenTime';
+import { secureStorage } from '@/platform/native/secureStorage';
+import { createSessionStatusPublisher } from '@/platform/native/sessionStatus';
+import { sharing } from '@/platform/native/sharing';
+import { createSpeech } from '@/platform/native/speech';
+import { createTextRecognition } from '@/platform/native/textRecognition';
+import { createHttpApiClient } from '@/services/api/httpApiClient';
+import type { AppDependencies } from '@/services/dependencies';
+
+function createProductionDependencies(): AppDependencies {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl)
+    throw new Error('EXPO_PUBLIC_API_URL must hold the API address when the app is built');
+  return {
+    configuration: { minSessionMinutes: 5, appVersion: Constants.expoConfig?.version ?? '' },
+    openDatabase: async (fileName) => createDatabase(await openSqliteConnection(fileName)),
+    createId: randomUUID,
+    api: createHttpApiClient(apiUrl, { createId: randomUUID, secureStorage }),
+    billing: createBilling(),
+    clock: { now: Date.now },
+    cloudStorage: createCloudStorage(),
+    components: { BarcodeScanner, DatePicker, PhotoCamera },
+    coverPalette,
+    documentPicker,
+    files,
+    flagStorage: AsyncStorage,
+    lifecycle,
+    network: createNetwork(),
+    notifications: createNotifications(),
+    onDeviceAi: createOnDeviceAi(),
+    permissions,
+    photos,
+    screenTime: createScreenTime(),
+    secureStorage,
+    sessionStatus: createSessionStatusPublisher(),
+    sharing,
+    speech: createSpeech(),
+    textRecognition: createTextRecognition(),
+  };
+}
+
+const dependencies = createProductionDependencies();
+
+registerRootComponent(() => (
+  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <App dependencies={dependencies} />
+  </SafeAreaProvider>
+));

@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import { useServices } from '@/contexts/services';
+import { useAutomaticBackup } from '@/hooks/useAutomaticBackup';
+import { useCoverLookups } from '@/hooks/useCoverLookups';
+import { useSubscriptionSync } from '@/hooks/useSubscriptionSync';
+
+/** Runs the work that belongs to no screen. */
+export function BackgroundTasks() {
+  const { analytics } = useServices();
+  useAutomaticBackup();
+  useCoverLookups();
+  useSubscriptionSync();
+  useEffect(() => analytics.trackEvent({ name: 'appOpened' }), [analytics]);
+  return null;
+}

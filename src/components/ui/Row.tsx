@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps extends Omit<TouchableProps, 'style' | 'children'> {
+  label: string;
+  icon?: IconName;
+  description?: string;
+  /** Muted text at the end of the row. */
+  value?: string;
+  /** Accent text at the end of the row, such as "Change". */
+  actionLabel?: string;
+  /** Any other content at the end of the row. Null hides the default chevron. */
+  accessory?: ReactNode;
+  isDestructive?: boolean;
+}
+
+/** A line of a `RowGroup`. */
+export function Row({
+  label,
+  icon,
+  description,
+  value,
+  actionLabel,
+  accessory,
+  isDestructive,
+  ...props
+}: RowProps) {
+  const hasChevron =
+    props.onPress && accessory === undefined && !value && !actionLabel && !isDestructive;
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={isDestructive ? 'errorText' : 'accentText'} />}
+      <View style={styles.texts}>
+        <AppText variant="label" color={isDestructive ? 'errorText' : 'text'}>
+          {label}
+        </AppText>
+        {description ? (
+          <AppText variant="caption" color="mutedText">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText color="mutedText" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {actionLabel ? (
+        <AppText variant="strong" color="accentText" style={styles.value}>
+          {actionLabel}
+        </AppText>
+      ) : null}
+      {accessory}
+      {hasChevron && <Icon name="chevron-forward" size={17} color="mutedText" />}
+    </>
+  );
+  return props.onPress ? (
+    <Touchable style={styles.row} {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  texts: { flex: 1, paddingVertical: 8 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

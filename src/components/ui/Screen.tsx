@@ -1,0 +1,112 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, type Ref, use, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppTheme } from '@/contexts/theme';
+import { GUTTER } from '@/theme/metrics';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+const HEADER_BACKGROUND_OFFSET = 24;
+
+interface ScreenProps extends ScreenHeaderProps {
+  children: ReactNode;
+  /** Set to false when `children` hold their own list; they then fill the body with no padding. */
+  isScrollable?: boolean;
+  /** Lays the header over the content; its title fades in past this scroll offset. */
+  titleRevealOffset?: number;
+  /** Drawn behind everything. */
+  background?: ReactNode;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Lays the footer over the content, which then needs a bottom padding in `contentStyle`. */
+  isFooterFloating?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
+}
+
+/** The layout of every screen: header, body and footer, clear of the system bars and keyboard. */
+export function Screen({
+  children,
+  isScrollable = true,
+  titleRevealOffset,
+  background,
+  footer,
+  isFooterFloating,
+  contentStyle,
+  scrollRef,
+  ...headerProps
+}: ScreenProps) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const bottomPadding =
+    use(BottomTabBarHeightContext) === undefined ? Math.max(insets.bottom, GUTTER) : GUTTER;
+  const [isBackgroundVisible, setIsBackgroundVisible] = useState(false);
+  const [isTitleVisible, setIsTitleVisible] = useState(false);
+
+  function updateHeader(scrollOffset: number) {
+    if (titleRevealOffset === undefined) return;
+    setIsBackgroundVisible(scrollOffset > HEADER_BACKGROUND_OFFSET);
+    setIsTitleVisible(scrollOffset > titleRevealOffset);
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      {background}
+      <ScreenHeader
+        {...headerProps}
+        overlay={
+          titleRevealOffset === undefined ? undefined : { isBackgroundVisible, isTitleVisible }
+        }
+      />
+      {isScrollable ? (
+        <ScrollView
+          ref={scrollRef}
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={32}
+          onScroll={(event) => updateHeader(event.nativeEvent.contentOffset.y)}
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: footer ? GUTTER : bottomPadding },
+            titleRevealOffset !== undefined && {
+              paddingTop: insets.top + HEADER_BACKGROUND_OFFSET,
+            },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, contentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <View
+          style={[
+            styles.footer,
+            { paddingBottom: bottomPadding },
+            isFooterFloating && styles.floatingFooter,
+          ]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },
+  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8 },
+  floatingFooter: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,65 @@
+import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { toast } from 'sonner-native';
+import { CurrentSheetContext, type OpenSheet, OpenSheetContext } from '@/contexts/sheets';
+import { durationsMs } from '@/theme/metrics';
+
+interface SheetEntry {
+  id: number;
+  element: ReactElement;
+  isClosing: boolean;
+  closeSheet(): void;
+}
+
+/** Renders the stack of open sheets above `children`. Only the top layer is accessible. */
+export function SheetHost({ children }: { children: ReactNode }) {
+  const [entries, setEntries] = useState<SheetEntry[]>([]);
+  const nextIdRef = useRef(0);
+
+  const openSheet = useCallback<OpenSheet>((element, onClose) => {
+    const id = nextIdRef.current++;
+    let isClosed = false;
+    function closeSheet() {
+      if (isClosed) return;
+      isClosed = true;
+      Keyboard.dismiss();
+      setEntries((current) =>
+        current.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
+      );
+      setTimeout(
+        () => setEntries((current) => current.filter((entry) => entry.id !== id)),
+        durationsMs.sheet,
+      );
+      onClose?.();
+    }
+    Keyboard.dismiss();
+    toast.dismiss();
+    setEntries((current) => [...current, { id, element, isClosing: false, closeSheet }]);
+    return closeSheet;
+  }, []);
+
+  const topEntry = entries.filter((entry) => !entry.isClosing).pop();
+  return (
+    <OpenSheetContext value={openSheet}>
+      <View aria-hidden={topEntry !== undefined} style={styles.content}>
+        {children}
+      </View>
+      {entries.map((entry) => (
+        <View
+          key={entry.id}
+          aria-hidden={entry !== topEntry}
+          style={[styles.layer, entry.isClosing && styles.closingLayer]}
+        >
+          <CurrentSheetContext value={entry}>{entry.element}</CurrentSheetContext>
+        </View>
+      ))}
+    </OpenSheetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  // Absorbs the second tap of a double tap, which would otherwise reach the screen below.
+  closingLayer: { pointerEvents: 'box-only' },
+});

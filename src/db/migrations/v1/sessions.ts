@@ -1,0 +1,28 @@
+export const sessionStatements = [
+  `CREATE TABLE sessions (
+    id TEXT PRIMARY KEY,
+    book_id TEXT NOT NULL REFERENCES books (id) ON DELETE CASCADE,
+    read_id TEXT NOT NULL REFERENCES reads (id) ON DELETE CASCADE,
+    state TEXT NOT NULL CHECK (state IN ('running', 'paused', 'ended')),
+    planned_minutes INTEGER NOT NULL CHECK (planned_minutes BETWEEN 1 AND 240),
+    started_at INTEGER NOT NULL,
+    ended_at INTEGER,
+    paused_at INTEGER,
+    paused_ms INTEGER NOT NULL,
+    read_ms INTEGER NOT NULL CHECK (read_ms BETWEEN 0 AND planned_minutes * 60000),
+    started_on TEXT NOT NULL,
+    last_ran_on TEXT NOT NULL,
+    blocking INTEGER NOT NULL,
+    blocked_app_count INTEGER NOT NULL CHECK (blocked_app_count >= 0),
+    is_log_pending INTEGER NOT NULL,
+    start_page INTEGER,
+    end_page INTEGER CHECK (end_page >= start_page),
+    minutes_listened INTEGER CHECK (minutes_listened >= 0),
+    CHECK ((state = 'ended') = (ended_at IS NOT NULL)),
+    CHECK ((state = 'paused') = (paused_at IS NOT NULL))
+  ) STRICT`,
+  `CREATE INDEX sessions_by_book ON sessions (book_id)`,
+  `CREATE INDEX sessions_by_read ON sessions (read_id, started_at)`,
+  `CREATE INDEX sessions_pending_log ON sessions (started_at) WHERE is_log_pending = 1`,
+  `CREATE UNIQUE INDEX sessions_one_active ON sessions ((ended_at IS NULL)) WHERE ended_at IS NULL`,
+];

@@ -1,0 +1,3 @@
+export const settingStatements = [
+  `CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID`,
+];

@@ -1,0 +1,6 @@
+export const statsStatements = [
+  `CREATE TABLE goals (
+    year INTEGER PRIMARY KEY,
+    target_books INTEGER NOT NULL CHECK (target_books > 0)
+  ) STRICT`,
+];

@@ -1,0 +1,72 @@
+const IGNORED_PATTERN = /[\u0300-\u036f'’]/g;
+const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}+#]+/gu;
+const NAME_SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|phd|md)$/i;
+/** Letters that have no Unicode decomposition, as they are typed on a keyboard without them. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  ς: 'σ',
+};
+const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Returns a key under which texts that differ only in case, accents or punctuation are equal. */
+export function toTextKey(text: string): string {
+  const key = text
+    .normalize('NFKD')
+    .replace(IGNORED_PATTERN, '')
+    .toLowerCase()
+    .replace(/&/g, ' and ')
+    .replace(SEPARATOR_PATTERN, ' ')
+    .trim();
+  return key || text;
+}
+
+/** Like `toTextKey`, and also folds letters such as ø and ß. For searching and sorting. */
+export function toSearchKey(text: string): string {
+  return toTextKey(text)
+    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .trim();
+}
+
+/** Returns a key under which "J.R.R. Tolkien" and "Tolkien, J. R. R." are equal. */
+export function toAuthorKey(author: string): string {
+  return toTextKey(author).split(' ').sort().join(' ');
+}
+
+export function toTagKey(tag: string): string {
+  return collapseWhitespace(tag).normalize('NFC').toLowerCase();
+}
+
+export function isNameSuffix(text: string): boolean {
+  return NAME_SUFFIX_PATTERN.test(text.replace(/\./g, '').trim());
+}
+
+export function getSurname(author: string): string {
+  const [name = ''] = author.split(',');
+  return (
+    name
+      .split(' ')
+      .filter((word) => word && !isNameSuffix(word))
+      .pop() ?? author
+  );
+}
+
+/** 32-bit FNV-1a hash of the UTF-16 code units of `text`. */
+export function hashText(text: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  return hash >>> 0;
+}

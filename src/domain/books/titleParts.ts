@@ -1,0 +1,33 @@
+import { toAuthorKey, toTextKey } from './textKeys';
+
+const TRAILING_PARENTHESES_PATTERN = /\(([^()]*)\)$/;
+const SERIES_PATTERN = /(?:#\s*|\bbook\s+)\d/i;
+const EDITION_PATTERN = /\b(?:edition|classics)\s*$/i;
+
+export interface TitleParts {
+  /** The title without edition suffixes and without at most one series suffix. */
+  baseTitle: string;
+  /** `baseTitle` without its subtitle. */
+  mainTitle: string;
+  /** Content of the series suffix, such as "Dune, #1". */
+  series: string | null;
+}
+
+export function splitTitle(title: string): TitleParts {
+  let baseTitle = title.trim();
+  let series: string | null = null;
+  for (;;) {
+    const match = TRAILING_PARENTHESES_PATTERN.exec(baseTitle);
+    if (!match?.index) break;
+    const suffix = match[1] ?? '';
+    if (series === null && SERIES_PATTERN.test(suffix)) series = suffix;
+    else if (!EDITION_PATTERN.test(suffix)) break;
+    baseTitle = baseTitle.slice(0, match.index).trimEnd();
+  }
+  return { baseTitle, mainTitle: baseTitle.split(/[:：]/)[0]?.trim() || baseTitle, series };
+}
+
+/** Returns the key that editions of one book share: base title and first author. */
+export function toMatchKey(book: { title: string; authors: string[] }): string {
+  return `${toTextKey(splitTitle(book.title).baseTitle)}|${toAuthorKey(book.authors[0] ?? '')}`;
+}

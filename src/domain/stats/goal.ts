@@ -1,0 +1,4 @@
+export interface Goal {
+  year: number;
+  targetBooks: number;
+}

@@ -1,0 +1,3 @@
+export const pro = {};
+
+export const proErrors = {};

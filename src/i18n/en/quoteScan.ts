@@ -1,0 +1,3 @@
+export const quoteScan = {};
+
+export const quoteScanErrors = {};

@@ -1,0 +1,5 @@
+import type { CoverSwatches } from '@/domain/books/spineColor';
+
+export interface CoverPalette {
+  getSwatches(imageUri: string): Promise<CoverSwatches>;
+}

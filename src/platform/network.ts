@@ -1,0 +1,9 @@
+export interface NetworkState {
+  isConnected: boolean;
+  isWifi: boolean;
+}
+
+export interface Network {
+  getState(): Promise<NetworkState>;
+  subscribe(listener: (state: NetworkState) => void): () => void;
+}

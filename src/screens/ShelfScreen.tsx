@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function ShelfScreen() {
+  return <Screen title="Shelf">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function StatsScreen() {
+  return <Screen title="Stats">{null}</Screen>;
+}

@@ -1,0 +1,97 @@
+import {
+  answerResponseSchema,
+  answerUsageSchema,
+  MAX_ANSWER_TIMEOUT_MS,
+} from '@hushleaf/contract/answers';
+import { catalogBookListSchema, catalogBookSchema } from '@hushleaf/contract/books';
+import { errorResponseSchema } from '@hushleaf/contract/errors';
+import { subscriptionStatusSchema } from '@hushleaf/contract/subscription';
+import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
+import { z } from 'zod';
+import { AppError } from '@/domain/appError';
+import { createSerialQueue } from '@/domain/serialQueue';
+import type { Dependencies } from '../serviceContext';
+import { type ApiClient, REQUEST_TIMEOUT_MS } from './apiClient';
+
+const ANONYMOUS_ID_KEY = 'anonymousId';
+
+function toAppError(error: unknown): unknown {
+  if (!isAxiosError(error) || error.code === 'ERR_CANCELED') return error;
+  if (!error.response) return new AppError(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  const { data, status } = error.response;
+  const code = errorResponseSchema.safeParse(data).data?.error.code;
+  return new AppError(code ?? (status === 404 ? 'notFound' : 'internalError'), { status });
+}
+
+export function createHttpApiClient(
+  baseUrl: string,
+  { createId, secureStorage }: Dependencies<'createId' | 'secureStorage'>,
+): ApiClient {
+  const http = axios.create({
+    baseURL: baseUrl,
+    allowAbsoluteUrls: false,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+  http.interceptors.response.use(undefined, (error) => Promise.reject(toAppError(error)));
+
+  // The queue keeps concurrent first requests from creating two IDs.
+  const enqueue = createSerialQueue();
+  const getAnonymousId = () =>
+    enqueue(async () => {
+      const storedId = await secureStorage.getItem(ANONYMOUS_ID_KEY);
+      if (storedId) return storedId;
+      const newId = createId();
+      await secureStorage.setItem(ANONYMOUS_ID_KEY, newId);
+      return newId;
+    });
+
+  async function sendRequest<Body>(
+    schema: z.ZodType<Body>,
+    url: string,
+    config: AxiosRequestConfig = {},
+  ): Promise<Body> {
+    const headers = { Authorization: `Bearer ${await getAnonymousId()}` };
+    const response = await http.request({
+      url,
+      method: config.data ? 'POST' : 'GET',
+      headers,
+      ...config,
+    });
+    const result = schema.safeParse(response.data);
+    if (!result.success) throw new AppError('internalError', { url }, { cause: result.error });
+    return result.data;
+  }
+
+  return {
+    searchBooks: async (q, signal) =>
+      (await sendRequest(catalogBookListSchema, '/books/search', { params: { q }, signal })).books,
+    getBookByIsbn: (isbn13) =>
+      sendRequest(catalogBookSchema, `/books/isbn/${encodeURIComponent(isbn13)}`),
+    findBooksByIsbn: async (isbn13s) =>
+      (await sendRequest(catalogBookListSchema, '/books/isbn-lookups', { data: { isbn13s } }))
+        .books,
+    resolveCoverUrl: (url) => http.getUri({ url }),
+    async fetchCover(coverUrl) {
+      const { data, headers } = await http.get<ArrayBuffer>(coverUrl, {
+        responseType: 'arraybuffer',
+      });
+      const extension = /^image\/(\w+)/.exec(String(headers['content-type']))?.[1];
+      if (!extension) throw new AppError('internalError', { url: coverUrl });
+      return { bytes: new Uint8Array(data), extension };
+    },
+    sendEvent: async (data) => void (await sendRequest(z.unknown(), '/events', { data })),
+    getSubscription: () => sendRequest(subscriptionStatusSchema, '/subscription'),
+    submitReceipt: (data) =>
+      sendRequest(subscriptionStatusSchema, '/subscription/receipts', {
+        data,
+        timeout: 3 * REQUEST_TIMEOUT_MS,
+      }),
+    getAnswerUsage: () => sendRequest(answerUsageSchema, '/answers/usage'),
+    requestAnswer: (data) =>
+      sendRequest(answerResponseSchema, '/answers', {
+        data,
+        timeout: MAX_ANSWER_TIMEOUT_MS + REQUEST_TIMEOUT_MS,
+      }),
+  };
+}

@@ -1,0 +1,5 @@
+import type { Dependencies } from '../serviceContext';
+
+export function createAskService(_dependencies: Dependencies<'database'>) {
+  return {};
+}

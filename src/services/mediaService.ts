@@ -1,0 +1,43 @@
+import type { Dependencies } from './serviceContext';
+
+export const MEDIA_DIRECTORY = 'media';
+
+/** Covers, photos and recordings. A stored file has a unique name and never changes. */
+export interface MediaService {
+  getUri(path: string): string;
+  /** Stores a JPEG of at most `maxSize` pixels per side and returns its path. */
+  savePhoto(uri: string, maxSize: number): Promise<string>;
+  saveFile(uri: string, extension: string): Promise<string>;
+  saveBytes(bytes: Uint8Array, extension: string): Promise<string>;
+  /** Call after the transaction that removed the last reference has committed. Never rejects. */
+  deleteFiles(paths: (string | null)[]): Promise<void>;
+}
+
+export function createMediaService({
+  createId,
+  files,
+  photos,
+}: Dependencies<'createId' | 'files' | 'photos'>): MediaService {
+  const createPath = (extension: string) => `${MEDIA_DIRECTORY}/${createId()}.${extension}`;
+
+  async function saveFile(uri: string, extension: string): Promise<string> {
+    const path = createPath(extension);
+    await files.copyFromUri(uri, path);
+    return path;
+  }
+
+  return {
+    getUri: (path) => files.getUri(path),
+    savePhoto: async (uri, maxSize) =>
+      saveFile((await photos.editPhoto(uri, { maxSize })).uri, 'jpg'),
+    saveFile,
+    async saveBytes(bytes, extension) {
+      const path = createPath(extension);
+      await files.writeBytes(path, bytes);
+      return path;
+    },
+    async deleteFiles(paths) {
+      await Promise.allSettled(paths.map((path) => path && files.deleteFile(path)));
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { Dependencies } from '../serviceContext';
+
+export function createNoteService(_dependencies: Dependencies<'database'>) {
+  return {};
+}
