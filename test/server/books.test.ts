@@ -100,6 +100,7 @@ describe('GET /books/search', () => {
         'eliot middlemarch',
         'middlemarch goerge eliot',
         'the middlemarch',
+        'middlemarch penguin classics',
       ],
       [HOBBIT]: [
         'hobbit',
@@ -193,7 +194,7 @@ describe('GET /books/search', () => {
     },
   );
 
-  it.each(['', '  ', '\0', '!|():*<->', 'zzqxv', 'the zzqxv', 'hobbit zzqxv', '9780306406157'])(
+  it.each(['', '  ', '\0', '!|():*<->', 'zzqxv', 'the zzqxv', 'it zzqxv', '9780306406157'])(
     'returns no books for %j',
     async (query) => {
       expect(await searchBooks(query)).toEqual([]);
@@ -301,7 +302,7 @@ it('retrieves the same works across popularity tiers as an exhaustive scan', asy
   );
   await replaceCatalog(database.pool, [...works.toReversed(), ...WORKS]);
   for (const divisor of divisors) {
-    const query = { indexQuery: `d${divisor}r1`, rowFilter: 'd2r1', workLimit: 20 };
+    const query = { indexQuery: `d${divisor}r1`, rowFilter: 'd2r1' };
     const expected = works.filter((_, index) => index % divisor === 1 && index % 2 === 1);
     expect((await findEntries(database.pool, [query])).map((entry) => entry.workId)).toEqual(
       expected.slice(0, 20).map((work) => work.id),

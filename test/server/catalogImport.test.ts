@@ -196,6 +196,23 @@ it('serves the old catalogue, and no mixture, until the new one is complete', as
   expect([...results.add(await listWorkIds())]).toEqual(['OL2W,OL1W', 'OL3W']);
 });
 
+it('keeps serving while a long reader, such as a backup, delays the swap', async () => {
+  await importDumpFiles(database.pool, [writeDump(OTHER_DUMP)]);
+  const reader = await database.pool.connect();
+  await reader.query('begin; select from catalog.entries');
+  let importPromise;
+  await new Promise((resolve) => {
+    importPromise = importDumpFiles(database.pool, [writeDump(COMBINED_DUMP)], (step) => {
+      if (step.startsWith('Waiting')) resolve();
+    });
+  });
+  const entriesDuringDelay = await searchEntries('idiot');
+  reader.release(true);
+  await importPromise;
+  expect(entriesDuringDelay).toMatchObject([{ workId: 'OL3W' }]);
+  expect(await searchEntries('idiot')).toHaveLength(2);
+});
+
 it('the command migrates a new database, shows progress and reports bad rows', async () => {
   const { databaseUrl, drop } = await createTemporaryDatabase();
   onTestFinished(drop);

@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createHttpCoverSource } from '@hushleaf/server/covers/httpCoverSource';
 import { Pool } from 'pg';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import { startLocalEndpoint } from './support/startLocalEndpoint';
 import { buildTestServer } from './support/testServer';
 
 const createImage = (width, height) =>
@@ -12,10 +11,7 @@ const createImage = (width, height) =>
 let jpeg;
 let requestedUrls;
 let handleRequest;
-const upstream = createServer((request, response) => {
-  requestedUrls.push(request.url);
-  handleRequest(response, request.url);
-});
+let upstream;
 
 /** Cover routes run no query, so the pool never connects. */
 async function createCoverClient(coverSource) {
@@ -26,7 +22,7 @@ async function createCoverClient(coverSource) {
 const createHttpCoverClient = (options = {}) =>
   createCoverClient(
     createHttpCoverSource({
-      baseUrl: `http://127.0.0.1:${upstream.address().port}/base/`,
+      baseUrl: `${upstream.url}/base/`,
       timeoutMs: 100_000,
       ...options,
     }),
@@ -34,7 +30,10 @@ const createHttpCoverClient = (options = {}) =>
 
 beforeAll(async () => {
   jpeg = await createImage(40, 60).jpeg().toBuffer();
-  await once(upstream.listen(0, '127.0.0.1'), 'listening');
+  upstream = await startLocalEndpoint((request, response) => {
+    requestedUrls.push(request.url);
+    handleRequest(response, request.url);
+  });
 });
 
 beforeEach(() => {
@@ -42,10 +41,7 @@ beforeEach(() => {
   handleRequest = (response) => response.end(jpeg);
 });
 
-afterAll(() => {
-  upstream.closeAllConnections();
-  upstream.close();
-});
+afterAll(() => upstream.close());
 
 it('fetches a cover once and serves it with long-lived cache headers and no bearer token', async () => {
   const requestCover = await createHttpCoverClient();

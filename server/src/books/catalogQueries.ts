@@ -1,5 +1,7 @@
 import type { Pool } from 'pg';
 
+export const RESULT_LIMIT = 20;
+const TIER_COUNT = 6;
 const MAX_NEIGHBOR_COUNT = 64;
 
 // A statement that reads several tables names `catalog.entries` first: see swapSchemas().
@@ -16,17 +18,20 @@ export interface CatalogEntry {
   pageCount: number | null;
 }
 
-/** A search for the `workLimit` most popular works that match both tsquery expressions. */
+/** A search for the `RESULT_LIMIT` most popular works that match both tsquery expressions. */
 export interface EntryQuery {
   indexQuery: string;
   rowFilter: string;
-  workLimit: number;
 }
 
 const WORK_COLUMNS = 'work_id as "workId", title, authors, year, popularity';
 
-/** Returns the union of the results of `queries`, most popular first. */
-export async function findEntries(pool: Pool, queries: EntryQuery[]): Promise<CatalogEntry[]> {
+/** Returns the union of the results of `queries` in the first `tierCount` popularity tiers. */
+export async function findEntries(
+  pool: Pool,
+  queries: EntryQuery[],
+  tierCount = TIER_COUNT,
+): Promise<CatalogEntry[]> {
   if (queries.length === 0) return [];
   const { rows } = await pool.query<CatalogEntry>({
     name: 'findEntries',
@@ -34,13 +39,14 @@ export async function findEntries(pool: Pool, queries: EntryQuery[]): Promise<Ca
       select ${WORK_COLUMNS}, cover_id as "coverId", isbn13, page_count as "pageCount"
       from catalog.entries
       where id = any(array(
-        select unnest(find_catalog_entries(index_query, row_filter, work_limit))
-        from unnest($1::tsquery[], $2::tsquery[], $3::integer[]) queries (index_query, row_filter, work_limit)))
+        select unnest(find_catalog_entries(index_query, row_filter, $3, $4))
+        from unnest($1::tsquery[], $2::tsquery[]) queries (index_query, row_filter)))
       order by id`,
     values: [
       queries.map((query) => query.indexQuery),
       queries.map((query) => query.rowFilter),
-      queries.map((query) => query.workLimit),
+      RESULT_LIMIT,
+      tierCount,
     ],
   });
   return rows;

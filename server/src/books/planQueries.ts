@@ -2,17 +2,18 @@ import { createAuthorToken, createTitleToken } from '../catalog/searchText';
 import type { EntryQuery, WordNeighbor } from './catalogQueries';
 import { isWithinOneEdit } from './isWithinOneEdit';
 
-export const RESULT_LIMIT = 20;
-/** Ranking reorders candidates, so the literal query fetches more than it returns. */
-const CANDIDATE_LIMIT = 2 * RESULT_LIMIT;
-/** At or below this entry count, filtering rows is cheaper than reading another posting list. */
-const SELECTIVE_ENTRY_COUNT = 100;
-/** Approximate cost of filtering one row, relative to reading one posting. */
-const ROW_TO_POSTING_COST = 15;
-const MAX_INDEX_TERM_COUNT = 5;
+/** At or below this row count, filtering rows is cheaper than another index look-up. */
+const SELECTIVE_ROW_COUNT = 20;
+/** Approximate number of postings that GIN reads in the time it takes to filter one row. */
+const WORD_POSTINGS_PER_ROW = 500;
+const PREFIX_POSTINGS_PER_ROW = 50;
+/** Assumed share of rows that remain after each further term. */
+const TERM_SELECTIVITY = 0.2;
 const MAX_SUSPECT_COUNT = 8;
 const MAX_CORRECTION_COUNT = 24;
 const MAX_WHOLE_CORRECTION_COUNT = 8;
+const MAX_REDUCED_TERM_COUNT = 3;
+const MAX_SHORT_QUERY_WORD_COUNT = 3;
 /** Words that readers add: "dune by frank herbert", "pratchett and gaiman". */
 const CONNECTIVES = new Set(['and', 'by']);
 export const ARTICLES = new Set(['the', 'a', 'an']);
@@ -29,33 +30,39 @@ function sortByEntryCount(terms: Term[]): Term[] {
 }
 
 /** Plans a query for entries that match every term. Returns no query if none can match. */
-function planConjunction(allTerms: Term[], workLimit = RESULT_LIMIT): EntryQuery[] {
+function planConjunction(allTerms: Term[]): EntryQuery[] {
   const terms = sortByEntryCount(allTerms.filter((term) => !CONNECTIVES.has(term.expression)));
   const [rarest] = terms;
   if (!rarest?.entryCount) return [];
-  // GIN skips through the posting list of a single word, but reads those of a prefix in full.
-  const indexTerms = terms.filter((term) =>
-    rarest.entryCount <= SELECTIVE_ENTRY_COUNT
-      ? term === rarest
-      : term.expression === term.word || term.entryCount < ROW_TO_POSTING_COST * rarest.entryCount,
-  );
+  const indexTerms = [rarest];
+  let rowCount = rarest.entryCount;
+  for (const term of terms.slice(1)) {
+    const postingsPerRow =
+      term.expression === term.word ? WORD_POSTINGS_PER_ROW : PREFIX_POSTINGS_PER_ROW;
+    if (rowCount <= SELECTIVE_ROW_COUNT || term.entryCount > postingsPerRow * rowCount) continue;
+    indexTerms.push(term);
+    rowCount *= TERM_SELECTIVITY;
+  }
   const joinTerms = (list: Term[]) => list.map((term) => term.expression).join('&');
-  const indexQuery = joinTerms(indexTerms.slice(0, MAX_INDEX_TERM_COUNT));
-  return [{ indexQuery, rowFilter: joinTerms(terms), workLimit }];
+  return [{ indexQuery: joinTerms(indexTerms), rowFilter: joinTerms(terms) }];
+}
+
+function planExpression(expression: string): EntryQuery {
+  return { indexQuery: expression, rowFilter: expression };
 }
 
 /** Plans queries for entries whose whole title, or whole author name, is one of `phrases`. */
 function planWholeMatches(phrases: string[][]): EntryQuery[] {
   if (phrases.length === 0) return [];
-  return [createTitleToken, createAuthorToken].map((createToken) => {
-    const expression = phrases.map(createToken).join('|');
-    return { indexQuery: expression, rowFilter: expression, workLimit: RESULT_LIMIT };
-  });
+  return [createTitleToken, createAuthorToken].map((createToken) =>
+    planExpression(phrases.map(createToken).join('|')),
+  );
 }
 
 /** Plans the queries for the text as typed. */
 export function planLiteralQueries(words: string[], terms: Term[]): EntryQuery[] {
-  return [...planWholeMatches([words]), ...planConjunction(terms, CANDIDATE_LIMIT)];
+  const titlePrefixQuery = planExpression(`${createTitleToken(words)}:*`);
+  return [...planWholeMatches([words]), titlePrefixQuery, ...planConjunction(terms)];
 }
 
 /** Lists the terms that can hold a typo: the unknown ones or, if all are known, the rarest. */
@@ -86,7 +93,8 @@ export function planCorrectedQueries(
   const suspects = listSuspects(terms);
   // Unknown terms are corrected together, known ones one at a time.
   const suspectGroups = suspects[0]?.entryCount === 0 ? [suspects] : suspects.map((term) => [term]);
-  const phrases = corrections
+  // In a longer query the other words narrow the candidates enough.
+  const phrases = (words.length <= MAX_SHORT_QUERY_WORD_COUNT ? corrections : [])
     .filter((row) => row.word === suspects[0]?.word)
     .slice(0, MAX_WHOLE_CORRECTION_COUNT)
     .map((row) => words.map((word) => (word === row.word ? row.neighbor : word)));
@@ -100,15 +108,21 @@ export function planCorrectedQueries(
 }
 
 /**
- * Plans the queries for the text without a suspect term, or without that term and an adjacent
- * one. These cover a surplus word, several typos in one word and a misplaced space.
+ * Plans the queries for each rare term alone, and for the text without one rare term or without
+ * that term and an adjacent one. These cover surplus words and a misplaced space.
  */
 export function planReducedQueries(terms: Term[]): EntryQuery[] {
-  const suspects = listSuspects(terms);
-  return terms
-    .flatMap((term, index) =>
-      index === 0 ? [[term]] : [[term], terms.slice(index - 1, index + 1)],
-    )
-    .filter((omitted) => omitted.some((term) => suspects.includes(term)))
-    .flatMap((omitted) => planConjunction(terms.filter((term) => !omitted.includes(term))));
+  const rareTerms = sortByEntryCount(terms.filter((term) => term.entryCount > 0));
+  const omissions = listSuspects(terms)
+    .slice(0, MAX_REDUCED_TERM_COUNT)
+    .map((term) => terms.indexOf(term))
+    .flatMap((index) => [
+      terms.toSpliced(index, 1),
+      terms.toSpliced(index, 2),
+      terms.toSpliced(Math.max(0, index - 1), 2),
+    ]);
+  return [
+    ...rareTerms.slice(0, MAX_REDUCED_TERM_COUNT).map((term) => [term]),
+    ...omissions,
+  ].flatMap(planConjunction);
 }

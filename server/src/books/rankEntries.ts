@@ -1,7 +1,7 @@
 import { getMainTitle, splitWords } from '../catalog/searchText';
-import type { CatalogEntry } from './catalogQueries';
+import { RESULT_LIMIT, type CatalogEntry } from './catalogQueries';
 import { isWithinOneEdit } from './isWithinOneEdit';
-import { ARTICLES, RESULT_LIMIT } from './planQueries';
+import { ARTICLES } from './planQueries';
 
 /**
  * The relative likelihood that a reader who wants a book types a query of each form. An entry's
@@ -9,26 +9,30 @@ import { ARTICLES, RESULT_LIMIT } from './planQueries';
  */
 export const MATCH_WEIGHTS = {
   /** The whole title, an author's whole name, or the title together with an author. */
-  whole: 2000,
+  whole: 3000,
   /** The start of a whole form. The weight rises towards `maxPrefix` with the share typed. */
-  maxPrefix: 100,
-  minPrefix: 30,
-  surname: 60,
-  wholeWithTypo: 25,
+  maxPrefix: 150,
+  minPrefix: 50,
+  surname: 90,
+  wholeWithTypo: 15,
   /** Consecutive words from inside the title. */
   phrase: 3,
   /** Every word, in any position. */
   words: 1,
   surnameWithTypo: 0.8,
   prefixWithTypo: 0.2,
+  /** The whole title and a few other words, such as a series or a publisher. */
+  extendedTitle: 0.05,
   /** Found only by a corrected or reduced query, and in none of the forms above. */
   approximate: 0.001,
 };
 
 /** Multipliers for forms other than the printed title, so that a book printed that way wins. */
 const NO_SUBTITLE_FACTOR = 0.3;
-const REWORDED_FACTOR = 0.15;
-const PARTIAL_NAME_FACTOR = 0.3;
+const REWORDED_FACTOR = 0.1;
+const PARTIAL_NAME_FACTOR = 0.2;
+/** The least share of a query that an extended title must cover. */
+const MIN_TITLE_SHARE = 0.4;
 
 export interface ScoredEntry {
   entry: CatalogEntry;
@@ -104,6 +108,9 @@ export function scoreEntry(entry: CatalogEntry, queryKey: string, minWeight: num
     }
     weights.push(factor * Math.max(...forms.map((form) => getFormWeight(queryKey, form))));
     if (key.includes(queryKey)) weights.push(factor * MATCH_WEIGHTS.phrase);
+    if (queryKey.includes(key) && key.length >= MIN_TITLE_SHARE * queryKey.length) {
+      weights.push(factor * MATCH_WEIGHTS.extendedTitle);
+    }
   }
   const weight = Math.max(wholeNameWeight, ...weights);
   return {

@@ -22,6 +22,13 @@ import { MATCH_WEIGHTS, rankEntries, scoreEntry, type ScoredEntry } from './rank
 const MAX_TERM_COUNT = 16;
 /** Shorter queries are one edit away from too many titles. */
 const MIN_CORRECTED_LENGTH = 3;
+/** The tiers of the 16,000 most popular works. */
+const POPULAR_TIER_COUNT = 2;
+
+interface MatchOptions {
+  minWeight?: number;
+  tierCount?: number;
+}
 
 function isCloseMatch(match: ScoredEntry): boolean {
   return match.weight > MATCH_WEIGHTS.approximate;
@@ -48,10 +55,17 @@ export async function searchCatalog(pool: Pool, query: string): Promise<CatalogE
   ];
 
   const queryKey = words.join('');
-  const findMatches = async (queries: EntryQuery[], minWeight = MATCH_WEIGHTS.approximate) =>
-    (await findEntries(pool, queries)).map((entry) => scoreEntry(entry, queryKey, minWeight));
+  const findMatches = async (
+    queries: EntryQuery[],
+    { minWeight = MATCH_WEIGHTS.approximate, tierCount }: MatchOptions = {},
+  ) =>
+    (await findEntries(pool, queries, tierCount)).map((entry) =>
+      scoreEntry(entry, queryKey, minWeight),
+    );
 
-  const literal = await findMatches(planLiteralQueries(words, terms), MATCH_WEIGHTS.words);
+  const literal = await findMatches(planLiteralQueries(words, terms), {
+    minWeight: MATCH_WEIGHTS.words,
+  });
   const bestScore = Math.max(0, ...literal.map((match) => match.score));
   const maxCorrectedScore = MATCH_WEIGHTS.wholeWithTypo * (statistics.maxPopularity + 1);
   if (bestScore >= maxCorrectedScore || queryKey.length < MIN_CORRECTED_LENGTH) {
@@ -60,7 +74,11 @@ export async function searchCatalog(pool: Pool, query: string): Promise<CatalogE
 
   const suspectWords = listSuspects(terms).flatMap(({ word }) => (word.length > 1 ? word : []));
   const neighbors = await findWordNeighbors(pool, suspectWords);
-  const corrected = await findMatches(planCorrectedQueries(words, terms, neighbors));
+  // Only a popular work can outrank a title or name that starts with the text as typed.
+  const hasPrefixMatch = literal.some((match) => match.weight > MATCH_WEIGHTS.phrase);
+  const corrected = await findMatches(planCorrectedQueries(words, terms, neighbors), {
+    tierCount: hasPrefixMatch ? POPULAR_TIER_COUNT : undefined,
+  });
   if (literal.length > 0) {
     // The text as typed has results, so a correction joins them only if it is likelier.
     const likelier = corrected.filter((match) => isCloseMatch(match) && match.score > bestScore);

@@ -5,7 +5,7 @@ import { copyRows } from './copyRows';
 import { createWorkRows } from './createWorkRows';
 
 const LOCK_NOT_AVAILABLE = '55P03';
-const SWAP_RETRY_DELAY_MS = 5_000;
+const SWAP_RETRY_DELAY_MS = 2_000;
 
 /**
  * Yields batches of works in descending order of popularity. It may use `client`, and keep
