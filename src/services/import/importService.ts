@@ -1,5 +1,5 @@
-import type { Dependencies } from '../serviceContext';
+import { type CsvExportDependencies, exportCsv } from './csvExport';
 
-export function createImportService(_dependencies: Dependencies<'database'>) {
-  return {};
+export function createImportService(dependencies: CsvExportDependencies) {
+  return { exportCsv: () => exportCsv(dependencies) };
 }

@@ -1,0 +1,40 @@
+import { type BookRecord, MAX_TITLE_LENGTH } from '../books/book';
+import { collapseWhitespace } from '../books/textKeys';
+import type { LocalDate } from '../localDate';
+import type { Read } from '../reads/read';
+
+export interface ImportedRead extends Pick<
+  Read,
+  'status' | 'startedAt' | 'rating' | 'format' | 'length'
+> {
+  /** The date on which the read was finished or abandoned. */
+  endedAt: LocalDate | null;
+}
+
+/** A book as a file describes it, before it has IDs. */
+export interface ImportedBook extends Pick<
+  BookRecord,
+  | 'title'
+  | 'authors'
+  | 'isbn13'
+  | 'year'
+  | 'pageCount'
+  | 'audioMinutes'
+  | 'format'
+  | 'shelf'
+  | 'rating'
+  | 'tags'
+> {
+  addedOn: LocalDate | null;
+  /** In read order. */
+  reads: ImportedRead[];
+  notes: string[];
+}
+
+/** Collapses `text` and cuts it to `MAX_TITLE_LENGTH` without splitting a surrogate pair. */
+export function toStoredTitle(text: string): string {
+  const title = collapseWhitespace(text);
+  return title.length > MAX_TITLE_LENGTH
+    ? title.slice(0, MAX_TITLE_LENGTH).replace(/ ?[\ud800-\udbff]?$/, '')
+    : title;
+}
