@@ -24,7 +24,7 @@ export interface BookRecord {
   coverUrl: string | null;
   /** Stored cover, relative to the document directory. */
   coverPath: string | null;
-  /** Whether the reader allowed an ISBN look-up that has not completed yet. */
+  /** Whether the download of `coverUrl`, or an ISBN look-up that the reader allowed, is still due. */
   isLookupPending: boolean;
   spineColor: string;
   pageCount: number | null;
@@ -39,6 +39,12 @@ export interface BookRecord {
   /** When the book was last added, moved or read. Orders the shelves. */
   lastActivityAt: number;
 }
+
+/** The fields that the reader enters in the book form. */
+export type BookDetails = Pick<
+  BookRecord,
+  'title' | 'authors' | 'isbn13' | 'year' | 'format' | 'pageCount' | 'audioMinutes'
+>;
 
 export interface Book extends BookRecord {
   /** Rating of the latest rated read, else `rating`. */

@@ -27,7 +27,8 @@ export const bookStatements = [
     abandoned_read_count INTEGER NOT NULL DEFAULT 0,
     display_rating INTEGER GENERATED ALWAYS AS (coalesce(latest_read_rating, rating))
   ) STRICT`,
-  `CREATE INDEX books_by_activity ON books (shelf, last_activity_at)`,
+  // With search_key in the index, a search reads only the table rows that it returns.
+  `CREATE INDEX books_by_activity ON books (shelf, last_activity_at DESC, search_key)`,
   `CREATE INDEX books_by_isbn ON books (isbn13) WHERE isbn13 IS NOT NULL`,
   `CREATE INDEX books_by_match_key ON books (match_key)`,
   `CREATE INDEX books_pending_lookup ON books (last_activity_at) WHERE is_lookup_pending = 1`,

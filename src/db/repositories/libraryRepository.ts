@@ -1,0 +1,120 @@
+import { parseIsbn } from '@hushleaf/contract/isbn';
+import { and, count, desc, eq, gt, gte, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
+import type { Book, Shelf } from '@/domain/books/book';
+import type { BookFilter, BookSort } from '@/domain/books/bookFilter';
+import type { BookIdentity } from '@/domain/books/findOwnedBook';
+import { toSearchKey, toTagKey } from '@/domain/books/textKeys';
+import { toMatchKey } from '@/domain/books/titleParts';
+import type { PageRange } from '@/domain/pageRange';
+import { isInList } from '../bulk';
+import type { Executor } from '../database';
+import { books } from '../schema/books';
+import { bookColumns } from './bookRepository';
+
+const ROW_ID = sql<number>`books.rowid`;
+
+function buildTextCondition(text: string): SQL | undefined {
+  const isbn13 = parseIsbn(text);
+  if (isbn13) return eq(books.isbn13, isbn13);
+  const words = toSearchKey(text).split(' ');
+  return and(...words.map((word) => sql`instr(${books.searchKey}, ${word}) > 0`));
+}
+
+function buildCondition(filter: BookFilter): SQL | undefined {
+  const { shelf, text, tag, format, minRating } = filter;
+  const conditions = [
+    shelf && eq(books.shelf, shelf),
+    text && buildTextCondition(text),
+    tag && sql`books.id in (select book_id from book_tags where tag_key = ${toTagKey(tag)})`,
+    format && eq(books.format, format),
+    minRating && gte(books.displayRating, minRating),
+    filter.isUnrated && isNull(books.displayRating),
+    filter.isReread && sql`${books.finishedReadCount} + (${books.shelf} = 'reading') > 1`,
+    filter.hasAbandonedRead && gt(books.abandonedReadCount, 0),
+  ];
+  return and(...conditions.map((condition) => condition || undefined));
+}
+
+/** Ranks titles that start with the words of `text`, then whole words, then word prefixes. */
+function buildRelevanceOrder(text: string): SQL {
+  const key = toSearchKey(text);
+  return sql`case
+    when instr(${books.searchKey}, ${`${key} `}) = 1 then 0
+    when instr(${books.searchKey} || ' ', ${` ${key} `}) > 0 then 1
+    when instr(' ' || ${books.searchKey}, ${` ${key}`}) > 0 then 2
+    else 3 end`;
+}
+
+/** The order is total, so pages neither repeat nor skip a book. Missing values come last. */
+function buildOrder({ text }: BookFilter, sort: BookSort) {
+  const leadingTerms = {
+    relevance: text ? [buildRelevanceOrder(text)] : [],
+    recent: [],
+    title: [books.titleSortKey],
+    author: [books.authorSortKey, books.titleSortKey],
+    rating: [desc(books.displayRating)],
+    finishDate: [desc(books.lastFinishedAt), desc(sql`${books.finishedReadCount} > 0`)],
+  }[sort];
+  return [...leadingTerms, desc(books.lastActivityAt), books.searchKey, ROW_ID];
+}
+
+export function listBooks(
+  executor: Executor,
+  filter: BookFilter,
+  sort: BookSort,
+  { offset, limit }: PageRange,
+): Promise<Book[]> {
+  const order = buildOrder(filter, sort);
+  // Selecting row IDs first keeps skipped rows and their tags out of the sorter.
+  const pageRowIds = executor
+    .select({ rowId: ROW_ID })
+    .from(books)
+    .where(buildCondition(filter))
+    .orderBy(...order)
+    .limit(limit)
+    .offset(offset);
+  return executor
+    .select(bookColumns)
+    .from(books)
+    .where(inArray(ROW_ID, pageRowIds))
+    .orderBy(...order)
+    .all();
+}
+
+export async function countBooks(executor: Executor, filter: BookFilter = {}): Promise<number> {
+  const query = executor.select({ bookCount: count() }).from(books).where(buildCondition(filter));
+  return (await query.get())?.bookCount ?? 0;
+}
+
+export async function countBooksByShelf(executor: Executor): Promise<Record<Shelf, number>> {
+  const rows = await executor
+    .select({ shelf: books.shelf, bookCount: count() })
+    .from(books)
+    .groupBy(books.shelf)
+    .all();
+  const counts = { toRead: 0, reading: 0, finished: 0 };
+  for (const { shelf, bookCount } of rows) counts[shelf] = bookCount;
+  return counts;
+}
+
+/** Returns the book on Reading that was last added, moved or read. */
+export async function findCurrentBook(executor: Executor): Promise<Book | null> {
+  const [book] = await listBooks(executor, { shelf: 'reading' }, 'recent', { offset: 0, limit: 1 });
+  return book ?? null;
+}
+
+/** Lists, oldest first, the books that share an ISBN or a match key with one of `identities`. */
+export function listMatchCandidates(
+  executor: Executor,
+  identities: BookIdentity[],
+): Promise<Book[]> {
+  const isbn13s = identities.flatMap(({ isbn13 }) => isbn13 ?? []);
+  return executor
+    .select(bookColumns)
+    .from(books)
+    .where(
+      or(isInList(books.isbn13, isbn13s), isInList(books.matchKey, identities.map(toMatchKey))),
+    )
+    .orderBy(books.createdAt)
+    .all();
+}
