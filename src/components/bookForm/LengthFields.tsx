@@ -1,18 +1,29 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BOOK_FORMATS } from '@/domain/books/book';
+import { BOOK_FORMATS, type BookFormat } from '@/domain/books/book';
 import { FormField } from '../ui/FormField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import type { LengthFormValues } from './bookFormSchema';
 
+const PAGE_FIELDS = ['pageCount'] as const;
+const DURATION_FIELDS = ['hours', 'minutes'] as const;
+
 /** The format, and the length in that format's unit. Needs a `FormProvider`. */
 export function LengthFields({ isPageCountHidden }: { isPageCountHidden?: boolean }) {
   const { t } = useTranslation();
-  const { control } = useFormContext<LengthFormValues>();
-  const {
-    field: { value: format, onChange },
-  } = useController({ control, name: 'format' });
+  const { control, resetField, trigger } = useFormContext<LengthFormValues>();
+  const { field } = useController({ control, name: 'format' });
+  const format = field.value;
+
+  /** Resets each invalid field that the new format hides, since its error could not be seen. */
+  async function changeFormat(newFormat: BookFormat) {
+    for (const name of newFormat === 'audio' ? PAGE_FIELDS : DURATION_FIELDS) {
+      if (!(await trigger(name))) resetField(name);
+    }
+    field.onChange(newFormat);
+  }
+
   return (
     <>
       <SegmentedControl
@@ -20,11 +31,11 @@ export function LengthFields({ isPageCountHidden }: { isPageCountHidden?: boolea
         options={BOOK_FORMATS}
         value={format}
         getOptionLabel={(option) => t(`common.formats.${option}`)}
-        onChange={onChange}
+        onChange={changeFormat}
       />
       {format === 'audio' && (
         <View style={styles.row}>
-          {(['hours', 'minutes'] as const).map((name) => (
+          {DURATION_FIELDS.map((name) => (
             <FormField
               key={name}
               control={control}
