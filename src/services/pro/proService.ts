@@ -1,5 +1,8 @@
 import type { Dependencies } from '../serviceContext';
+import { createBackgroundService } from './backgroundService';
+import type { SubscriptionDependencies } from './entitlementSync';
+import { createSubscriptionService } from './subscriptionService';
 
-export function createProService(_dependencies: Dependencies<'database'>) {
-  return {};
+export function createProService(dependencies: SubscriptionDependencies & Dependencies<'media'>) {
+  return { ...createSubscriptionService(dependencies), ...createBackgroundService(dependencies) };
 }

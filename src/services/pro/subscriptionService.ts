@@ -1,0 +1,64 @@
+import type { Plan } from '@hushleaf/contract/subscription';
+import { readEntitlement } from '@/db/repositories/entitlementRepository';
+import { AppError } from '@/domain/appError';
+import type { PurchaseResult } from '@/platform/billing';
+import { rethrowBillingError } from './billingErrors';
+import { createEntitlementSync, type SubscriptionDependencies } from './entitlementSync';
+
+export function createSubscriptionService(dependencies: SubscriptionDependencies) {
+  const { billing, database } = dependencies;
+  const { syncEntitlement, verifyPurchases } = createEntitlementSync(dependencies);
+
+  async function completePurchase(request: Promise<PurchaseResult>) {
+    const result = await request.catch(rethrowBillingError);
+    if (result.outcome === 'purchased' && !(await verifyPurchases([result.purchase])).isPro) {
+      throw new AppError('receiptInvalid');
+    }
+    return result.outcome;
+  }
+
+  /** Never rejects: after a failure the last known entitlement stays. */
+  const refreshEntitlement = (options?: { isForced: boolean }) =>
+    syncEntitlement(options).catch(() => undefined);
+
+  return {
+    storeName: billing.store,
+    getEntitlement: () => database.read(readEntitlement),
+    refreshEntitlement,
+
+    /** Verifies purchases that the store reports by itself. Returns a function that unsubscribes. */
+    observePurchases: () =>
+      billing.addPurchaseListener(
+        (purchase) => void verifyPurchases([purchase]).catch(() => undefined),
+      ),
+
+    async loadOffer() {
+      const [prices, { hasPendingPurchase }] = await Promise.all([
+        billing.loadPrices(),
+        billing.getStatus(),
+      ]).catch(rethrowBillingError);
+      return { prices, hasPendingPurchase };
+    },
+
+    purchasePlan: (plan: Plan) => completePurchase(billing.purchasePlan(plan)),
+
+    async switchPlan(plan: Plan) {
+      // Google Play refuses to replace an unfinished purchase.
+      await syncEntitlement();
+      return completePurchase(billing.switchPlan(plan));
+    },
+
+    async restorePurchases(): Promise<'restored' | 'cancelled'> {
+      const storeStatus = await billing.restorePurchases().catch(rethrowBillingError);
+      if (!storeStatus) return 'cancelled';
+      const { purchases } = storeStatus;
+      if (purchases.length > 0 && (await verifyPurchases(purchases)).isPro) return 'restored';
+      throw new AppError('notSubscribed');
+    },
+
+    async manageSubscription() {
+      await billing.openSubscriptionManagement().catch(rethrowBillingError);
+      await refreshEntitlement({ isForced: true });
+    },
+  };
+}
