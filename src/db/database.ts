@@ -40,6 +40,8 @@ export async function createDatabase(connection: SqlConnection): Promise<Databas
       const rows = await connection.queryRows(sql, params);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // The proxy driver honours `casing` only in its third argument; the second is a batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
 
