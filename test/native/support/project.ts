@@ -48,6 +48,7 @@ export async function runCommand(command: string, args: string[], cwd = projectR
       CI: '1',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_API_URL: 'https://api.hushleaf.invalid',
       NODE_ENV: 'production',
     },
   });
