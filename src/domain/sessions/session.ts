@@ -16,10 +16,10 @@ export interface Session {
   pausedAt: number | null;
   /** Total length of completed pauses. */
   pausedMs: number;
-  /** Time read. Final once the session has ended. */
+  /** Time read. While running it is a lower bound, and `getTimeReadMs` gives the current value. */
   readMs: number;
   startedOn: LocalDate;
-  /** The date to which the session's time and progress belong. */
+  /** The date to which its time and progress belong. While running, the date of its deadline. */
   lastRanOn: LocalDate;
   blocking: boolean;
   blockedAppCount: number;

@@ -1,5 +1,195 @@
+import type { Executor } from '@/db/database';
+import { getBook, updateBook } from '@/db/repositories/bookRepository';
+import { findActiveRead } from '@/db/repositories/readRepository';
+import {
+  clearPendingLogs,
+  findActiveSession,
+  findPendingLogSession,
+  insertSession,
+} from '@/db/repositories/sessionRepository';
+import { readSetting, writeSetting } from '@/db/repositories/settingRepository';
+import { AppError } from '@/domain/appError';
+import { clamp } from '@/domain/numbers';
+import { createSerialQueue } from '@/domain/serialQueue';
+import { MAX_SESSION_MINUTES, type Session } from '@/domain/sessions/session';
+import { sessionSettings } from '@/domain/sessions/sessionSettings';
+import {
+  createRunningSession,
+  toExtendedSession,
+  toPausedSession,
+  toResumedSession,
+} from '@/domain/sessions/sessionTransitions';
 import type { Dependencies } from '../serviceContext';
+import { createAppSelector, readAppSelection, SESSION_SCOPE } from './appSelection';
+import { createSessionEnforcer } from './sessionEnforcer';
+import { createStatusPublisher, findCurrentSession } from './statusPublisher';
 
-export function createSessionService(_dependencies: Dependencies<'database'>) {
-  return {};
+interface SessionRequest {
+  bookId: string;
+  plannedMinutes: number;
+  isBlocking: boolean;
 }
+
+async function readCurrentSession(executor: Executor) {
+  const session = await findCurrentSession(executor);
+  if (!session) return null;
+  return {
+    session,
+    book: await getBook(executor, session.bookId),
+    blockingFailure: await readSetting(executor, sessionSettings.blockingFailure),
+  };
+}
+
+export type CurrentSession = NonNullable<Awaited<ReturnType<typeof readCurrentSession>>>;
+
+export function createSessionService(
+  dependencies: Dependencies<
+    | 'analytics'
+    | 'clock'
+    | 'configuration'
+    | 'createId'
+    | 'database'
+    | 'notifications'
+    | 'permissions'
+    | 'screenTime'
+    | 'sessionStatus'
+  >,
+) {
+  const { analytics, clock, configuration, createId, database, permissions, screenTime } =
+    dependencies;
+  const enqueue = createSerialQueue();
+  const appSelector = createAppSelector(dependencies);
+  const enforcer = createSessionEnforcer(dependencies, appSelector);
+  const publishStatus = createStatusPublisher(dependencies);
+  const minuteRange = { min: configuration.minSessionMinutes, max: MAX_SESSION_MINUTES };
+  const clampMinutes = (minutes: number) => clamp(minutes, minuteRange.min, minuteRange.max);
+
+  /** Runs `operation` after every earlier one, and publishes the result even if it fails. */
+  function runOperation(operation: () => Promise<unknown>): Promise<void> {
+    return enqueue(async () => {
+      await operation().finally(() => publishStatus({ isForced: true }));
+    });
+  }
+
+  /** Applies `transition` to the active session, if there is one and it has not expired. */
+  function changeSession(transition: (session: Session, nowMs: number) => Session): Promise<void> {
+    return runOperation(async () => {
+      const session = await enforcer.reconcileSession();
+      if (session) await enforcer.replaceSession(transition(session, clock.now()));
+    });
+  }
+
+  /** Shows the system prompts outside the queue. No answer or failure prevents the session. */
+  async function requestPermissions(isBlocking: boolean): Promise<void> {
+    if (isBlocking) await appSelector.requestAuthorization().catch(() => false);
+    const hasRequestedNotifications = await database.read((executor) =>
+      readSetting(executor, sessionSettings.hasRequestedNotifications),
+    );
+    if (!hasRequestedNotifications) await permissions.request('notifications').catch(() => false);
+  }
+
+  async function storeNewSession(
+    executor: Executor,
+    { bookId, plannedMinutes, isBlocking }: SessionRequest,
+  ): Promise<Session> {
+    const read = await findActiveRead(executor, bookId);
+    if (!read) throw new AppError('sessionNeedsReadingShelf', { bookId });
+    const session = createRunningSession({
+      id: createId(),
+      bookId,
+      readId: read.id,
+      plannedMinutes,
+      startedAt: clock.now(),
+      blocking: isBlocking,
+      startPage: read.format === 'audio' ? null : read.startPosition,
+    });
+    await clearPendingLogs(executor);
+    await insertSession(executor, session);
+    await updateBook(executor, bookId, { lastActivityAt: session.startedAt });
+    await writeSetting(executor, sessionSettings.plannedMinutes, plannedMinutes);
+    await writeSetting(executor, sessionSettings.isBlocking, isBlocking);
+    await writeSetting(executor, sessionSettings.hasRequestedNotifications, true);
+    await writeSetting(executor, sessionSettings.blockingFailure, null);
+    return session;
+  }
+
+  return {
+    findActiveSession: () => database.read(findActiveSession),
+
+    /** Returns the active session, else the one that awaits its log, else null. */
+    getCurrentSession: () => database.read(readCurrentSession),
+
+    /** Returns the choices of the latest session, with which the next one starts. */
+    getPreferences: () =>
+      database.read(async (executor) => ({
+        plannedMinutes: clampMinutes(await readSetting(executor, sessionSettings.plannedMinutes)),
+        isBlocking: await readSetting(executor, sessionSettings.isBlocking),
+        selectedAppCount: (await readAppSelection(executor))?.appCount ?? 0,
+        hasRequestedAuthorization: await readSetting(
+          executor,
+          sessionSettings.hasRequestedAuthorization,
+        ),
+      })),
+
+    getAuthorization: () => screenTime.getAuthorization(),
+    openAuthorizationSettings: () => screenTime.openSettings(),
+    selectApps: appSelector.selectApps,
+
+    /**
+     * Commits a session and then blocks. If blocking fails, the session runs plain.
+     * @throws AppError `sessionLengthInvalid`, `sessionAlreadyActive` or `sessionNeedsReadingShelf`
+     */
+    async startSession(request: SessionRequest): Promise<void> {
+      if (request.plannedMinutes !== clampMinutes(Math.round(request.plannedMinutes))) {
+        throw new AppError('sessionLengthInvalid', minuteRange);
+      }
+      await requestPermissions(request.isBlocking);
+      await runOperation(async () => {
+        if (await enforcer.reconcileSession()) throw new AppError('sessionAlreadyActive');
+        const session = await database.write((executor) => storeNewSession(executor, request));
+        const isBlocking = (await enforcer.enforceSession(session))?.blocking ?? false;
+        analytics.trackEvent({ name: 'sessionStarted', isBlocking });
+      });
+    },
+
+    pauseSession: () => changeSession(toPausedSession),
+    resumeSession: () => changeSession(toResumedSession),
+    extendSession: () => changeSession(toExtendedSession),
+
+    /** Blocks the selected apps for the rest of a session whose blocking failed. */
+    async retryBlocking(): Promise<void> {
+      await appSelector.requestAuthorization();
+      await changeSession((session) => ({ ...session, blocking: true }));
+    },
+
+    /** Keeps the time read that was observed before the clock was set back. */
+    restoreTimeRead: (sessionId: string, readMs: number) =>
+      changeSession((session) =>
+        session.id === sessionId && session.state === 'running'
+          ? { ...session, readMs: Math.max(session.readMs, readMs) }
+          : session,
+      ),
+
+    /**
+     * Lifts any block and ends any active session. Its log sheet follows unless `isLogSkipped`.
+     * @throws AppError `unblockFailed`, after the session has ended.
+     */
+    endSession: ({ isLogSkipped = false } = {}) =>
+      runOperation(() => enforcer.endSession(!isLogSkipped)),
+
+    /** Ends an expired session, makes the block match what is stored, and publishes. Idempotent. */
+    reconcileSession: () => runOperation(enforcer.reconcileSession),
+
+    /** Updates the widget and the live activity if their content has changed. Never rejects. */
+    refreshStatus: () => enqueue(() => publishStatus({ isForced: false })),
+
+    /** Stops asking for the log of `sessionId`. The session keeps its time read. */
+    dismissLog: (sessionId: string) =>
+      database.write(async (executor) => {
+        const session = await findPendingLogSession(executor);
+        if (session?.id === sessionId) await clearPendingLogs(executor);
+      }),
+  };
+}
+
+export type SessionService = ReturnType<typeof createSessionService>;

@@ -1,0 +1,41 @@
+import { desc, eq, sql } from 'drizzle-orm';
+import type { Session } from '@/domain/sessions/session';
+import type { Executor } from '../database';
+import { sessions } from '../schema/sessions';
+
+// Both conditions are spelled like their partial indexes, which SQLite otherwise ignores.
+const IS_ACTIVE = sql`ended_at IS NULL AND (ended_at IS NULL) = 1`;
+const IS_LOG_PENDING = sql`is_log_pending = 1`;
+
+/** Finds the running or paused session. */
+export async function findActiveSession(executor: Executor): Promise<Session | null> {
+  return (await executor.select().from(sessions).where(IS_ACTIVE).get()) ?? null;
+}
+
+/** Finds the ended session of an active read whose log sheet was neither saved nor dismissed. */
+export async function findPendingLogSession(executor: Executor): Promise<Session | null> {
+  const session = await executor
+    .select()
+    .from(sessions)
+    .where(
+      sql`${IS_LOG_PENDING} AND (SELECT status FROM reads WHERE reads.id = sessions.read_id) = 'active'`,
+    )
+    .orderBy(desc(sessions.startedAt))
+    .limit(1)
+    .get();
+  return session ?? null;
+}
+
+export async function insertSession(executor: Executor, session: Session): Promise<void> {
+  await executor.insert(sessions).values(session);
+}
+
+/** Stores the timer and blocking fields of `session`. Its positions belong to progress logging. */
+export async function updateSessionState(executor: Executor, session: Session): Promise<void> {
+  const { id, bookId, readId, startPage, endPage, minutesListened, ...changes } = session;
+  await executor.update(sessions).set(changes).where(eq(sessions.id, id));
+}
+
+export async function clearPendingLogs(executor: Executor): Promise<void> {
+  await executor.update(sessions).set({ isLogPending: false }).where(IS_LOG_PENDING);
+}

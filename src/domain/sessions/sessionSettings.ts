@@ -1,0 +1,15 @@
+import { defineSetting } from '../settings';
+
+/** Why a session that was meant to block apps runs plain. */
+export type BlockingFailure = 'notAuthorized' | 'invalidSelection' | 'registrationFailed';
+
+export const sessionSettings = {
+  plannedMinutes: defineSetting('sessionPlannedMinutes', 25),
+  isBlocking: defineSetting('sessionIsBlocking', false),
+  /** Number of apps in `appSettings.blockSelection`. */
+  selectedAppCount: defineSetting('blockSelectionAppCount', 0),
+  hasRequestedAuthorization: defineSetting('hasRequestedScreenTime', false),
+  hasRequestedNotifications: defineSetting('hasRequestedNotifications', false),
+  /** Applies to the latest session. */
+  blockingFailure: defineSetting<BlockingFailure | null>('sessionBlockingFailure', null),
+};
