@@ -13,6 +13,8 @@ const KEY_STEPS: Record<string, number> = {
   ArrowUp: 1,
   ArrowLeft: -1,
   ArrowDown: -1,
+  PageUp: 2,
+  PageDown: -2,
   End: MAX_RATING,
   Home: -MAX_RATING,
   Delete: -MAX_RATING,
@@ -25,15 +27,21 @@ interface RatingInputProps {
   starSize: number;
   /** Called once per tap, key press or completed drag. */
   onChange(rating: Rating | null): void;
+  /** Called with the rating under the finger during a drag, and with null when it ends. */
+  onDrag?(rating: Rating | null): void;
 }
 
 /** Sets a rating by tapping half a star, dragging across, the keyboard or a screen reader. */
-export function RatingInput({ rating, starSize, onChange }: RatingInputProps) {
+export function RatingInput({ rating, starSize, onChange, onDrag }: RatingInputProps) {
   const { t } = useTranslation();
   const [draggedRating, setDraggedRating] = useState<Rating | null>(null);
   const shownRating = draggedRating ?? rating;
   const getRatingAt = (x: number) => clamp(Math.ceil((x / starSize) * 2), 1, MAX_RATING);
 
+  function previewRating(newRating: Rating | null) {
+    setDraggedRating(newRating);
+    onDrag?.(newRating);
+  }
   function commitRating(newRating: Rating | null) {
     if (newRating !== shownRating) playStepHaptic();
     onChange(newRating);
@@ -47,10 +55,10 @@ export function RatingInput({ rating, starSize, onChange }: RatingInputProps) {
     .failOffsetY([-12, 12])
     .onUpdate(({ x }) => {
       if (getRatingAt(x) !== shownRating) playStepHaptic();
-      setDraggedRating(getRatingAt(x));
+      previewRating(getRatingAt(x));
     })
     .onEnd(({ x }, isCompleted) => isCompleted && commitRating(getRatingAt(x)))
-    .onFinalize(() => setDraggedRating(null));
+    .onFinalize(() => previewRating(null));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDuration(10_000)
@@ -78,9 +86,12 @@ export function RatingInput({ rating, starSize, onChange }: RatingInputProps) {
         aria-valuenow={shownRating ?? 0}
         aria-valuetext={useRatingLabel(shownRating)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          stepRating(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
+        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+          if (actionName === 'increment') stepRating(1);
+          if (actionName === 'decrement') stepRating(-1);
+        }}
+        // Without a handler, VoiceOver's double tap touches the centre and sets 2.5 stars.
+        onAccessibilityTap={() => undefined}
         style={[styles.target, { width: starSize * 5 }]}
         {...keyboardProps}
       >

@@ -1,18 +1,16 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, between, count, eq, sql } from 'drizzle-orm';
 import { AppError } from '@/domain/appError';
 import type { Read } from '@/domain/reads/read';
 import { insertRows } from '../bulk';
 import type { Executor } from '../database';
 import { reads } from '../schema/reads';
 
-/** Lists a book's reads: undated first, then by finish or abandonment date, the active one last. */
+/** Undated first, then by finish or abandonment date, the active read last. */
+export const READ_ORDER = sql`reads.sort_key, reads.sequence`;
+
+/** Lists a book's reads in `READ_ORDER`. */
 export function listReads(executor: Executor, bookId: string): Promise<Read[]> {
-  return executor
-    .select()
-    .from(reads)
-    .where(eq(reads.bookId, bookId))
-    .orderBy(sql`sort_key`, reads.sequence)
-    .all();
+  return executor.select().from(reads).where(eq(reads.bookId, bookId)).orderBy(READ_ORDER).all();
 }
 
 /** @throws AppError `readNotFound` */
@@ -37,4 +35,17 @@ export async function updateRead(
   changes: Partial<Omit<Read, 'id' | 'bookId'>>,
 ): Promise<void> {
   await executor.update(reads).set(changes).where(eq(reads.id, readId));
+}
+
+/** Returns the number of reads finished in `year`, and that year's goal if one is set. */
+export async function getYearProgress(executor: Executor, year: number) {
+  const row = await executor
+    .select({
+      finishedCount: count(),
+      targetBooks: sql<number | null>`(select target_books from goals where year = ${year})`,
+    })
+    .from(reads)
+    .where(between(reads.finishedAt, `${year}-01-01`, `${year}-12-31`))
+    .get();
+  return { finishedCount: 0, targetBooks: null, ...row };
 }

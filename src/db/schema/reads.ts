@@ -1,6 +1,8 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { BOOK_FORMATS } from '@/domain/books/book';
 import { READ_STATUSES } from '@/domain/reads/read';
+import type { HistoryChange } from '@/domain/reads/readHistory';
+import type { ReadLogRecords, UndoableAction } from '@/domain/reads/undoRecord';
 
 export const reads = sqliteTable('reads', {
   id: text().primaryKey(),
@@ -16,4 +18,13 @@ export const reads = sqliteTable('reads', {
   length: integer(),
   startPosition: integer().notNull(),
   sequence: integer().notNull(),
+});
+
+export const undoRecords = sqliteTable('undo_records', {
+  bookId: text().primaryKey(),
+  id: text().notNull(),
+  action: text().$type<UndoableAction>().notNull(),
+  historyHash: integer().notNull(),
+  inverseChange: text({ mode: 'json' }).$type<HistoryChange>().notNull(),
+  deletedLog: text({ mode: 'json' }).$type<ReadLogRecords>().notNull(),
 });

@@ -41,4 +41,12 @@ export const readStatements = [
     BEGIN ${buildSummaryUpdate('NEW.book_id')} END`,
   `CREATE TRIGGER reads_delete_summary AFTER DELETE ON reads
     BEGIN ${buildSummaryUpdate('OLD.book_id')} END`,
+  `CREATE TABLE undo_records (
+    book_id TEXT PRIMARY KEY REFERENCES books (id) ON DELETE CASCADE,
+    id TEXT NOT NULL,
+    action TEXT NOT NULL,
+    history_hash INTEGER NOT NULL,
+    inverse_change TEXT NOT NULL,
+    deleted_log TEXT NOT NULL
+  ) STRICT`,
 ];

@@ -1,0 +1,57 @@
+import { t } from 'i18next';
+import { getYear, MINUTE_MS } from '@/domain/localDate';
+import type { Read } from '@/domain/reads/read';
+import { getReadNumber, type ReadHistory, type ReadSummary } from '@/domain/reads/readHistory';
+import { type Edition, getEndDate } from '@/domain/reads/readValidation';
+import { formatDate, formatMinutes, joinDetails } from './format';
+
+/** Returns "First read", "Second read" and so on. `readNumber` starts at 1. */
+export function getReadOrdinalLabel(readNumber: number): string {
+  return (
+    t('reads.ordinals', { returnObjects: true })[readNumber - 1] ??
+    t('reads.numberedRead', { count: readNumber, ordinal: true })
+  );
+}
+
+export function getReadTitle(history: ReadHistory, read: Read): string {
+  return read.status === 'abandoned'
+    ? t('reads.statuses.abandoned')
+    : getReadOrdinalLabel(getReadNumber(history, read.id));
+}
+
+export function formatEditionLength({ format, length }: Edition): string | null {
+  if (length === null) return null;
+  return format === 'audio' ? formatMinutes(length) : t('common.pageCount', { count: length });
+}
+
+export function formatReadDates(read: Read): string {
+  const { startedAt, status } = read;
+  const endedAt = getEndDate(read);
+  if (read.readEarlier) return t('reads.readEarlier');
+  if (endedAt === null) {
+    if (startedAt === null)
+      return t(status === 'active' ? 'reads.statuses.active' : 'reads.noDates');
+    const date = formatDate(startedAt);
+    return t(status === 'active' ? 'reads.readingSince' : 'reads.startedDate', { date });
+  }
+  const end = formatDate(endedAt);
+  if (startedAt === null || startedAt === endedAt) {
+    return t(status === 'finished' ? 'reads.finishedDate' : 'reads.stoppedDate', { date: end });
+  }
+  const isSameYear = getYear(startedAt) === getYear(endedAt);
+  const start = formatDate(startedAt, isSameYear ? { day: 'numeric', month: 'short' } : undefined);
+  return t('reads.dateRange', { start, end });
+}
+
+/** Returns the format, length, time read and session count. */
+export function formatReadTotals(read: ReadSummary): string {
+  const { readMs, sessionCount: count } = read.activity;
+  const time = readMs >= MINUTE_MS && formatMinutes(readMs / MINUTE_MS);
+  return joinDetails(
+    t(`common.formats.${read.format}`),
+    formatEditionLength(read),
+    count === 0 && time && t('reads.timeListened', { time }),
+    count > 0 &&
+      (time ? t('reads.timeInSessions', { time, count }) : t('reads.counts.sessions', { count })),
+  );
+}
