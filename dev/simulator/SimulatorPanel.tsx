@@ -45,6 +45,7 @@ export function SimulatorPanel() {
             onClick={openApp}
           />
           <SampleLibraryButton />
+          <PanelButton label="Switch to a new phone" onClick={() => eraseStorage('phone')} />
           <PanelButton label="Reset" onClick={() => eraseStorage('everything')} />
         </PanelSection>
         <ClockSection />

@@ -36,6 +36,14 @@ export const common = {
   pageCount_other: '{{count, number}} pages',
   bookCount_one: '{{count, number}} book',
   bookCount_other: '{{count, number}} books',
+  camera: {
+    deniedTitle: 'The camera is off for Hushleaf',
+    deniedMessage:
+      'Allow camera access in your phone’s settings. What it sees is processed on your phone.',
+    takePhoto: 'Take photo',
+    choosePhoto: 'Choose a photo',
+    torch: 'Torch',
+  },
   tabs: { Library: 'Library', Stats: 'Stats' },
   shelf: 'Shelf',
   shelves: { toRead: 'To read', reading: 'Reading', finished: 'Finished' },
