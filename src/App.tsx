@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CrashView } from '@/components/app/CrashView';
+import { ConfettiHost } from '@/components/reads/ConfettiHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { PlatformComponentsContext, ServicesContext } from '@/contexts/services';
 import { AppThemeProvider, useAppTheme } from '@/contexts/theme';
@@ -42,6 +43,7 @@ function AppContent({ dependencies }: AppProps) {
           </QueryClientProvider>
         </ServicesContext>
       )}
+      <ConfettiHost />
       <ToastHost />
     </GestureHandlerRootView>
   );
