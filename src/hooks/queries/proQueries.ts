@@ -33,3 +33,7 @@ export function useActiveBackground(): Background | null {
   const { data: background } = useChosenBackgroundQuery();
   return isPro && background && background.name !== 'none' ? background : null;
 }
+
+export function usePreviewBooksQuery() {
+  return useLocalQuery(['pro', 'previewBooks'], ({ pro }) => pro.listPreviewBooks());
+}

@@ -29,6 +29,7 @@ export const pro = {
   subscribe: 'Subscribe',
   trialSummary: '{{period}} free, then {{price}}. Renews until you cancel.',
   priceSummary: '{{price}}. Renews until you cancel.',
+  loadingPrices: 'Loading prices…',
   pricesFailed: 'Prices didn’t load',
   cancelled: 'Purchase cancelled. You haven’t been charged.',
   pendingTitle: 'Waiting for approval',

@@ -1,4 +1,5 @@
 import { hasProAccess } from '@/db/repositories/entitlementRepository';
+import { listPreviewBooks } from '@/db/repositories/backgroundPreviewRepository';
 import { readSetting, writeSetting } from '@/db/repositories/settingRepository';
 import { AppError } from '@/domain/appError';
 import { type Background, BACKGROUND_PICTURES } from '@/domain/pro/background';
@@ -35,6 +36,7 @@ export function createBackgroundService({ database, media }: Dependencies<'datab
 
   return {
     getChosenBackground,
+    listPreviewBooks: () => database.read(listPreviewBooks),
 
     async saveBackground(background: Background): Promise<void> {
       if (background.name !== 'photo') {

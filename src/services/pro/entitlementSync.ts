@@ -1,7 +1,7 @@
 import type { SubscriptionStatus } from '@hushleaf/contract/subscription';
 import {
   type Entitlement,
-  hasProAccess,
+  readEntitlement,
   updateEntitlement,
 } from '@/db/repositories/entitlementRepository';
 import { AppError, hasErrorCode } from '@/domain/appError';
@@ -46,32 +46,32 @@ export function createEntitlementSync({
     return status;
   }
 
-  async function verifyPurchases(purchases: StorePurchase[]): Promise<SubscriptionStatus> {
+  async function verifyPurchases(purchases: StorePurchase[]): Promise<SubscriptionStatus | null> {
     let status: SubscriptionStatus | null = null;
     for (const purchase of purchases) status = (await verifyPurchase(purchase)) ?? status;
     await saveEntitlement({ hasUnconfirmedPurchase: false });
-    if (!status) throw new AppError('receiptInvalid');
     return status;
   }
 
   async function syncEntitlement(isForced: boolean): Promise<void> {
     const storeStatus = await billing.getStatus().catch(() => null);
     const purchases = storeStatus?.purchases ?? [];
-    if (purchases.some(isUnfinished) || (isForced && purchases.length > 0)) {
-      await verifyPurchases(purchases);
-      return;
-    }
-    if (storeStatus) await saveEntitlement({ hasUnconfirmedPurchase: false });
-    if (purchases.length === 0 && !(await database.read(hasProAccess))) return;
+    const { isPro, hasUnconfirmedPurchase } = await database.read(readEntitlement);
+    const isVerificationDue = isForced || hasUnconfirmedPurchase || purchases.some(isUnfinished);
+    if (storeStatus && isVerificationDue && (await verifyPurchases(purchases))) return;
+    if (purchases.length === 0 && !isPro) return;
 
     const status = await api.getSubscription();
     // On a new phone the server has not linked the anonymous ID to the store's purchase yet.
-    if (!status.isPro && purchases.length > 0) await verifyPurchases(purchases);
-    else await saveEntitlement(status);
+    if (!status.isPro && !isVerificationDue && (await verifyPurchases(purchases))) return;
+    await saveEntitlement(status);
   }
 
   return {
-    /** Submits each receipt, stores the answer and only then finishes the purchase. */
+    /**
+     * Submits each receipt, stores the answer and only then finishes the purchase. Resolves to the
+     * last answer, or to null if the server accepted no receipt.
+     */
     verifyPurchases: (purchases: StorePurchase[]) => enqueue(() => verifyPurchases(purchases)),
     /**
      * Retries unfinished purchases and refreshes the entitlement. Without a subscription or a

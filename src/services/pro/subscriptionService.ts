@@ -11,7 +11,7 @@ export function createSubscriptionService(dependencies: SubscriptionDependencies
 
   async function completePurchase(request: Promise<PurchaseResult>) {
     const result = await request.catch(rethrowBillingError);
-    if (result.outcome === 'purchased' && !(await verifyPurchases([result.purchase])).isPro) {
+    if (result.outcome === 'purchased' && !(await verifyPurchases([result.purchase]))?.isPro) {
       throw new AppError('receiptInvalid');
     }
     return result.outcome;
@@ -51,8 +51,7 @@ export function createSubscriptionService(dependencies: SubscriptionDependencies
     async restorePurchases(): Promise<'restored' | 'cancelled'> {
       const storeStatus = await billing.restorePurchases().catch(rethrowBillingError);
       if (!storeStatus) return 'cancelled';
-      const { purchases } = storeStatus;
-      if (purchases.length > 0 && (await verifyPurchases(purchases)).isPro) return 'restored';
+      if ((await verifyPurchases(storeStatus.purchases))?.isPro) return 'restored';
       throw new AppError('notSubscribed');
     },
 

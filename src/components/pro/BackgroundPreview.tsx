@@ -1,0 +1,78 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAppTheme } from '@/contexts/theme';
+import { getFallbackSpineColor } from '@/domain/books/spineColor';
+import type { SpineBook } from '@/domain/books/spineLayout';
+import type { Background } from '@/domain/pro/background';
+import { usePreviewBooksQuery } from '@/hooks/queries/proQueries';
+import { bookColors } from '@/theme/bookColors';
+import { GUTTER, radii } from '@/theme/metrics';
+import { Spine } from '../books/Spine';
+import { AppText } from '../ui/AppText';
+import { SectionHeader } from '../ui/SectionHeader';
+import { BackgroundPlate } from './BackgroundPlate';
+import { BackgroundLayers } from './ShelfBackground';
+
+/** Spines that illustrate the shelf of an empty library, as [title key, page count]. */
+const EXAMPLE_SPINES = [
+  ['first', 420],
+  ['second', 300],
+  ['third', 900],
+  ['fourth', 120],
+  ['fifth', 520],
+] as const;
+
+export function BackgroundPreview({ background }: { background: Background }) {
+  const { t } = useTranslation();
+  const { colors, isDark } = useAppTheme();
+  const { data: ownBooks } = usePreviewBooksQuery();
+  const exampleBooks = EXAMPLE_SPINES.map(([id, pageCount]): SpineBook => {
+    const title = t(`pro.background.previewSpines.${id}`);
+    const spineColor = getFallbackSpineColor(title);
+    return { id, title, pageCount, spineColor, authors: [], audioMinutes: null };
+  });
+  const hasImage = background.name !== 'none';
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('pro.background.preview', {
+        name: t(`pro.background.names.${background.name}`),
+      })}
+      style={[styles.frame, { borderColor: colors.border }]}
+    >
+      {hasImage && <BackgroundLayers background={background} topInset={GUTTER} />}
+      <View aria-hidden>
+        <View style={styles.headings}>
+          <AppText variant="title">{t('common.tabs.Library')}</AppText>
+          <BackgroundPlate isVisible={hasImage}>
+            <SectionHeader title={t('pro.background.previewShelf')} />
+          </BackgroundPlate>
+        </View>
+        <View style={styles.spines}>
+          {(ownBooks?.length === 0 ? exampleBooks : ownBooks)?.map((book) => (
+            <Spine key={book.id} book={book} />
+          ))}
+        </View>
+        <LinearGradient
+          colors={isDark ? bookColors.darkShelf : bookColors.lightShelf}
+          style={styles.board}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingBottom: 28, borderRadius: radii.sheet, borderWidth: 1, overflow: 'hidden' },
+  headings: { alignItems: 'flex-start', gap: 16, paddingHorizontal: GUTTER, paddingTop: GUTTER },
+  spines: {
+    height: 142,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 2,
+    paddingLeft: GUTTER,
+  },
+  board: { height: 9, boxShadow: bookColors.shelfShadow },
+});
