@@ -1,5 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CatalogSearch } from '@/components/addBook/CatalogSearch';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { PushButton } from '@/components/ui/PushButton';
 import { Screen } from '@/components/ui/Screen';
+import { SearchInput } from '@/components/ui/SearchInput';
+import { useDebouncedText } from '@/hooks/useDebouncedText';
+import type { ScreenProps } from '@/navigation/routes';
+import { GUTTER } from '@/theme/metrics';
 
-export function AddBookScreen() {
-  return <Screen title="AddBook">{null}</Screen>;
+const SEARCH_DELAY_MS = 300;
+
+export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [text, setText] = useState('');
+  const searchText = useDebouncedText(text, SEARCH_DELAY_MS);
+  return (
+    <Screen title={t('library.addBook')} exit="close" isScrollable={false}>
+      <View style={styles.search}>
+        <SearchInput
+          label={t('library.add.searchLabel')}
+          value={text}
+          autoFocus
+          onChangeText={setText}
+        />
+      </View>
+      <ScrollView
+        key={searchText}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
+      >
+        <ButtonRow>
+          <PushButton
+            variant="secondary"
+            icon="barcode-outline"
+            label={t('library.add.scanBarcode')}
+            onPress={() => navigation.navigate('ScanBarcode')}
+          />
+          <PushButton
+            variant="secondary"
+            icon="create-outline"
+            label={t('library.add.addManually')}
+            onPress={() => navigation.navigate('ManualEntry', {})}
+          />
+        </ButtonRow>
+        <CatalogSearch text={searchText} />
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 10 },
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: GUTTER },
+});

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Rating } from '@/domain/rating';
 import { StarRow } from '../rating/StarRow';
 import { AppText } from '../ui/AppText';
+import { SkeletonBlock } from '../ui/SkeletonBlock';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 import { BookCover } from './BookCover';
 
-export const ROW_COVER_WIDTH = 56;
+const ROW_COVER_WIDTH = 56;
 /** Height at the default text size; a list's `estimatedItemSize`. */
 export const BOOK_ROW_HEIGHT = ROW_COVER_WIDTH * 1.5 + 12;
 
@@ -47,9 +48,26 @@ export function BookRow({ book, details, rating, accessory, ...props }: BookRowP
   );
 }
 
+export function BookRowsSkeleton() {
+  return (
+    <View>
+      {(['70%', '50%', '80%', '60%', '45%'] as const).map((titleWidth) => (
+        <View key={titleWidth} style={styles.row}>
+          <SkeletonBlock width={ROW_COVER_WIDTH} height={ROW_COVER_WIDTH * 1.5} borderRadius={3} />
+          <View style={styles.skeletonTexts}>
+            <SkeletonBlock width={titleWidth} height={14} />
+            <SkeletonBlock width="35%" height={12} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingVertical: 6 },
   texts: { flex: 1, gap: 1 },
+  skeletonTexts: { flex: 1, gap: 10 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   caption: { flexShrink: 1 },
   accessory: { maxWidth: '36%' },

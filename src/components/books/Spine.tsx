@@ -39,11 +39,17 @@ const ORNAMENTS = [
   },
 ] as const;
 
-/** A book's spine, drawn at the size that `layOutSpine` gives. It has no accessible name. */
-export const Spine = memo(function Spine({ book }: { book: SpineBook }) {
-  const { width, height, ornamentSeed, title, fontSize, maxLineCount, surname } = layOutSpine(book);
+interface SpineShapeProps {
+  width: number;
+  height: number;
+  color: string;
+  ornamentColor: string;
+  ornamentSeed: number;
+}
+
+/** A shaded spine with its ornament and no lettering. */
+export function SpineShape({ width, height, color, ornamentColor, ornamentSeed }: SpineShapeProps) {
   const gradientId = useId();
-  const color = getSpineTextColor(book.spineColor);
   const ornament = ORNAMENTS[ornamentSeed % ORNAMENTS.length] ?? ORNAMENTS[0];
   const bandPath = ornament.bands
     .map(
@@ -51,23 +57,38 @@ export const Spine = memo(function Spine({ book }: { book: SpineBook }) {
         `M0 ${offset < 0 ? height + offset : offset}h${width}v${thickness}H0Z`,
     )
     .join('');
+  return (
+    <Svg width={width} height={height}>
+      <Defs>
+        <LinearGradient id={gradientId}>
+          <Stop offset={0} stopColor={bookColors.shade} stopOpacity={0.22} />
+          <Stop offset={0.12} stopColor={bookColors.highlight} stopOpacity={0.12} />
+          <Stop offset={0.3} stopColor={bookColors.highlight} stopOpacity={0} />
+          <Stop offset={0.75} stopColor={bookColors.shade} stopOpacity={0} />
+          <Stop offset={1} stopColor={bookColors.shade} stopOpacity={0.26} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={width} height={height + 3} rx={3} fill={color} />
+      <Path d={bandPath} fill={ornamentColor} opacity={ornament.opacity} />
+      <Rect width={width} height={height + 3} rx={3} fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
+
+/** A book's spine, drawn at the size that `layOutSpine` gives. It has no accessible name. */
+export const Spine = memo(function Spine({ book }: { book: SpineBook }) {
+  const { width, height, ornamentSeed, title, fontSize, maxLineCount, surname } = layOutSpine(book);
+  const color = getSpineTextColor(book.spineColor);
   const textLength = height - 2 * SPINE_END_MARGIN;
   return (
     <View aria-hidden style={{ width, height }}>
-      <Svg width={width} height={height}>
-        <Defs>
-          <LinearGradient id={gradientId}>
-            <Stop offset={0} stopColor={bookColors.shade} stopOpacity={0.22} />
-            <Stop offset={0.12} stopColor={bookColors.highlight} stopOpacity={0.12} />
-            <Stop offset={0.3} stopColor={bookColors.highlight} stopOpacity={0} />
-            <Stop offset={0.75} stopColor={bookColors.shade} stopOpacity={0} />
-            <Stop offset={1} stopColor={bookColors.shade} stopOpacity={0.26} />
-          </LinearGradient>
-        </Defs>
-        <Rect width={width} height={height + 3} rx={3} fill={book.spineColor} />
-        <Path d={bandPath} fill={color} opacity={ornament.opacity} />
-        <Rect width={width} height={height + 3} rx={3} fill={`url(#${gradientId})`} />
-      </Svg>
+      <SpineShape
+        width={width}
+        height={height}
+        color={book.spineColor}
+        ornamentColor={color}
+        ornamentSeed={ornamentSeed}
+      />
       <View
         style={[
           styles.lettering,

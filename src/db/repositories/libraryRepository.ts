@@ -21,14 +21,13 @@ function buildTextCondition(text: string): SQL | undefined {
 }
 
 function buildCondition(filter: BookFilter): SQL | undefined {
-  const { shelf, text, tag, format, minRating } = filter;
+  const { shelf, text, tag, format, rating } = filter;
   const conditions = [
     shelf && eq(books.shelf, shelf),
     text && buildTextCondition(text),
     tag && sql`books.id in (select book_id from book_tags where tag_key = ${toTagKey(tag)})`,
     format && eq(books.format, format),
-    minRating && gte(books.displayRating, minRating),
-    filter.isUnrated && isNull(books.displayRating),
+    rating === 'unrated' ? isNull(books.displayRating) : rating && gte(books.displayRating, rating),
     filter.isReread && sql`${books.finishedReadCount} + (${books.shelf} = 'reading') > 1`,
     filter.hasAbandonedRead && gt(books.abandonedReadCount, 0),
   ];

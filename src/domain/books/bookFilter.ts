@@ -19,8 +19,8 @@ export interface BookFilter {
   text?: string;
   tag?: string;
   format?: BookFormat;
-  minRating?: Rating;
-  isUnrated?: boolean;
+  /** A number is the lowest rating that matches. */
+  rating?: Rating | 'unrated';
   /** Finished more than once, or finished and being read again. */
   isReread?: boolean;
   hasAbandonedRead?: boolean;

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { hashKey, keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 import { useServices } from '@/contexts/services';
 import type { PageRange } from '@/domain/pageRange';
@@ -20,10 +20,13 @@ export function usePagedLocalQuery<Item>(
   const { data, error, refetch, isPlaceholderData, isRefetching, hasNextPage, fetchNextPage } =
     useInfiniteQuery({
       queryKey: cacheKeys.local(...key),
-      queryFn: ({ pageParam }) => loadPage(services, { offset: pageParam, limit: pageSize }),
+      queryFn: async ({ pageParam }) => ({
+        dataKey: hashKey(key),
+        items: await loadPage(services, { offset: pageParam, limit: pageSize }),
+      }),
       initialPageParam: 0,
       getNextPageParam: (page, _pages, offset) =>
-        page.length < pageSize ? undefined : offset + pageSize,
+        page.items.length < pageSize ? undefined : offset + pageSize,
       placeholderData: keepPreviousData,
     });
 
@@ -38,7 +41,9 @@ export function usePagedLocalQuery<Item>(
   });
 
   return {
-    data: useMemo(() => data?.pages.flat(), [data]),
+    data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    /** Changes when `data` switches to the rows of another `key`. Pass it as a list's `dataKey`. */
+    dataKey: data?.pages[0]?.dataKey ?? '',
     error,
     refetch,
     isPlaceholderData,

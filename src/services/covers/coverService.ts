@@ -25,7 +25,14 @@ export function createCoverService({
     }
   }
 
+  /** Stores the server's cover. The caller assigns the result to a book. */
+  async function storeServerCover(coverUrl: string): Promise<StoredCover> {
+    const { bytes, extension } = await api.fetchCover(coverUrl);
+    return describeCover(await media.saveBytes(bytes, extension));
+  }
+
   return {
+    storeServerCover,
     resolveCoverUrl: (coverUrl: string) => api.resolveCoverUrl(coverUrl),
 
     /** Stores the reader's own image. The caller assigns the result to a book. */
@@ -33,12 +40,11 @@ export function createCoverService({
 
     /** Stores the cover at the book's `coverUrl` and its spine colour, unless it has a cover. */
     async downloadCover(bookId: string, coverUrl: string): Promise<void> {
-      const { bytes, extension } = await api.fetchCover(coverUrl);
-      const cover = await describeCover(await media.saveBytes(bytes, extension));
+      const cover = await storeServerCover(coverUrl);
       const isAssigned = await database.write(async (executor) => {
         const book = await findBook(executor, bookId);
         if (book?.coverUrl !== coverUrl || book.coverPath) return false;
-        await updateBook(executor, bookId, cover);
+        await updateBook(executor, bookId, { ...cover, isLookupPending: false });
         return true;
       });
       if (!isAssigned) await media.deleteFiles([cover.coverPath]);

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { BookFilter } from '@/domain/books/bookFilter';
+import { GUTTER } from '@/theme/metrics';
+import { MessageView } from '../ui/MessageView';
+import { PushButton } from '../ui/PushButton';
+import { listSelectedOptions } from './filterOptions';
+
+/** Explains why `filter` yields no books, and leads on. */
+export function NoBooksView({
+  filter,
+  onClearFilters,
+}: {
+  filter: BookFilter;
+  onClearFilters(): void;
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cause = listSelectedOptions(filter).length > 0 ? 'filters' : filter.text ? 'text' : 'shelf';
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <MessageView
+        icon={cause === 'shelf' ? 'library-outline' : 'search'}
+        title={t(`library.shelf.noBooks.${cause}.title`)}
+        message={t(`library.shelf.noBooks.${cause}.message`)}
+      >
+        {cause === 'filters' ? (
+          <PushButton
+            variant="secondary"
+            label={t('library.shelf.clearFilters')}
+            onPress={onClearFilters}
+          />
+        ) : (
+          <PushButton
+            variant="secondary"
+            icon="add"
+            label={t('library.addBook')}
+            onPress={() => navigation.navigate('AddBook')}
+          />
+        )}
+      </MessageView>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: GUTTER },
+});
