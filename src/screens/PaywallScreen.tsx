@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { PaywallHero } from '@/components/pro/PaywallHero';
@@ -32,7 +32,8 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const isPro = useEntitlementQuery().data?.isPro;
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
-  const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const isCompact = useSafeAreaFrame().height / fontScale < MIN_REGULAR_HEIGHT;
   const scrollRef = useRef<ScrollView>(null);
   const wasFreeRef = useRef(false);
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackgroundPicker } from '@/components/pro/BackgroundPicker';
 import { BackgroundPreview } from '@/components/pro/BackgroundPreview';
+import { BackgroundTheme } from '@/components/pro/ShelfBackgroundTheme';
 import { AppText } from '@/components/ui/AppText';
 import { PushButton } from '@/components/ui/PushButton';
 import { QueryView } from '@/components/ui/QueryView';
@@ -58,7 +59,9 @@ export function ShelfBackgroundScreen({ navigation }: ScreenProps<'ShelfBackgrou
       <QueryView query={savedQuery}>
         {() => (
           <>
-            <BackgroundPreview background={selection} />
+            <BackgroundTheme background={selection}>
+              <BackgroundPreview background={selection} />
+            </BackgroundTheme>
             <BackgroundPicker
               selectedName={selection.name}
               photo={pickedPhoto ?? (saved.name === 'photo' ? saved : null)}

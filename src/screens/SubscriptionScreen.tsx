@@ -45,7 +45,6 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) 
                   label={t('pro.subscription.manage')}
                   description={t(
                     `pro.subscription.${status.renewalPlan ? 'manageHint' : 'resumeHint'}`,
-                    { store: t(`pro.stores.${pro.storeName}`) },
                   )}
                   onPress={manage.run}
                 />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppTheme } from '@/contexts/theme';
 import { type Background, BACKGROUND_PICTURES } from '@/domain/pro/background';
 import { playStepHaptic } from '@/hooks/haptics';
@@ -26,6 +26,7 @@ export function BackgroundPicker({
 }: BackgroundPickerProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const optionWidth = useWindowDimensions().fontScale > 1.15 ? '33.3%' : '19.99%';
 
   function renderOption(name: Background['name'], content: ReactNode, onPress: () => void) {
     const isSelected = name === selectedName;
@@ -38,7 +39,7 @@ export function BackgroundPicker({
           playStepHaptic();
           onPress();
         }}
-        style={styles.option}
+        style={[styles.option, { width: optionWidth }]}
       >
         <View
           style={[styles.ring, { borderColor: isSelected ? colors.accentFill : colors.background }]}
@@ -85,7 +86,7 @@ export function BackgroundPicker({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, marginHorizontal: -4 },
-  option: { width: '20%', gap: 2 },
+  option: { gap: 2 },
   ring: { padding: 2, borderRadius: radii.medium, borderWidth: 2 },
   tile: {
     aspectRatio: 0.72,

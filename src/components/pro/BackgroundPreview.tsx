@@ -40,7 +40,7 @@ export function BackgroundPreview({ background }: { background: Background }) {
       aria-label={t('pro.background.preview', {
         name: t(`pro.background.names.${background.name}`),
       })}
-      style={[styles.frame, { borderColor: colors.border }]}
+      style={[styles.frame, { backgroundColor: colors.cardBackground }]}
     >
       {hasImage && <BackgroundLayers background={background} topInset={GUTTER} />}
       <View aria-hidden>
@@ -65,7 +65,7 @@ export function BackgroundPreview({ background }: { background: Background }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingBottom: 28, borderRadius: radii.sheet, borderWidth: 1, overflow: 'hidden' },
+  frame: { paddingBottom: 28, borderRadius: radii.sheet, overflow: 'hidden' },
   headings: { alignItems: 'flex-start', gap: 16, paddingHorizontal: GUTTER, paddingTop: GUTTER },
   spines: {
     height: 142,

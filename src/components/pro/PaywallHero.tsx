@@ -24,7 +24,7 @@ export function PaywallHero({ isCompact }: { isCompact: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: 2 },
-  compactHero: { marginTop: -18 },
+  hero: { alignItems: 'center', gap: 2, marginTop: 8, marginBottom: 8 },
+  compactHero: { marginTop: -18, marginBottom: 0 },
   tile: { alignItems: 'center', justifyContent: 'center', marginBottom: 6 },
 });

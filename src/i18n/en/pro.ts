@@ -75,8 +75,8 @@ export const pro = {
     keep: { monthly: 'Stay on monthly', yearly: 'Stay on yearly' },
     switched: 'Your plan is updated',
     manage: 'Manage subscription',
-    manageHint: 'Cancel or change how you pay in {{store}}',
-    resumeHint: 'Turn renewal back on in {{store}}',
+    manageHint: 'Cancel or change how you pay',
+    resumeHint: 'Turn renewal back on',
     included: 'Included in your plan',
     freeTitle: 'You’re on the free plan',
     freeMessage:
