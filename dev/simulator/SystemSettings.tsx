@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { PermissionName } from '@/platform/permissions';
 import { PanelButton, PanelCheckbox, SystemDialog } from './controls';
 import { device, openApp, showHomeScreen } from './device';
+import { ScreenTimeCheckbox } from './sessions/SessionSections';
 
 const PERMISSION_LABELS: [PermissionName, string][] = [
   ['camera', 'Camera'],
@@ -31,6 +32,7 @@ export function SystemSettings() {
   if (!isSettingsOpen) return null;
   return (
     <SystemDialog title="System settings">
+      <ScreenTimeCheckbox />
       <PermissionCheckboxes />
       <PanelButton
         label="Back to Hushleaf"

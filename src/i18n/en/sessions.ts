@@ -20,7 +20,7 @@ export const sessions = {
     selectedApps_other: '{{count, number}} apps selected',
     choose: 'Choose',
     change: 'Change',
-    unlockPromise: 'Your apps unlock by themselves at {{time}}, even if Hushleaf is closed.',
+    unlockHint: 'Your apps unlock by themselves at {{time}}, even if Hushleaf is closed.',
     deniedTitle: 'Screen time access is off',
     deniedMessage: 'You can still read with the timer. To block apps, allow access in settings.',
     notReadingTitle: 'Not on your Reading shelf',
@@ -48,10 +48,9 @@ export const sessions = {
     pause: 'Pause',
     resume: 'Resume',
     end: 'End',
-    extension: '{{count, number}} min',
+    extension: '+{{count, number}} min',
     extend_one: 'Add {{count, number}} minute',
     extend_other: 'Add {{count, number}} minutes',
-    blockedApps_zero: 'No apps blocked',
     blockedApps_one: '{{count, number}} app blocked',
     blockedApps_other: '{{count, number}} apps blocked',
     blockingPending: 'Blocking your apps…',
@@ -99,6 +98,7 @@ export const sessionsErrors = {
   sessionNeedsReadingShelf: 'Move this book to Reading to start a session.',
   sessionLengthInvalid: 'Choose a length from {{min, number}} to {{max, number}} minutes.',
   screenTimeUnavailable: 'Your phone’s screen time feature didn’t respond. Try again.',
+  blockFailed: 'Your apps still couldn’t be blocked. If it keeps happening, restart your phone.',
   unblockFailed:
     'Your phone didn’t unblock your apps. Try “Unblock apps now” in Settings. They still unlock at the planned time.',
 };

@@ -1,5 +1,6 @@
 import type { Executor } from '@/db/database';
 import { getBook, updateBook } from '@/db/repositories/bookRepository';
+import { getReadPosition } from '@/db/repositories/progressRepository';
 import { findActiveRead } from '@/db/repositories/readRepository';
 import {
   clearPendingLogs,
@@ -20,7 +21,7 @@ import {
   toResumedSession,
 } from '@/domain/sessions/sessionTransitions';
 import type { Dependencies } from '../serviceContext';
-import { createAppSelector, readAppSelection, SESSION_SCOPE } from './appSelection';
+import { createAppSelector, readAppSelection } from './appSelection';
 import { createSessionEnforcer } from './sessionEnforcer';
 import { createStatusPublisher, findCurrentSession } from './statusPublisher';
 
@@ -28,6 +29,11 @@ interface SessionRequest {
   bookId: string;
   plannedMinutes: number;
   isBlocking: boolean;
+}
+
+export interface SessionPreferences extends Omit<SessionRequest, 'bookId'> {
+  selectedAppCount: number;
+  hasRequestedAuthorization: boolean;
 }
 
 async function readCurrentSession(executor: Executor) {
@@ -81,10 +87,14 @@ export function createSessionService(
 
   /** Shows the system prompts outside the queue. No answer or failure prevents the session. */
   async function requestPermissions(isBlocking: boolean): Promise<void> {
-    if (isBlocking) await appSelector.requestAuthorization().catch(() => false);
-    const hasRequestedNotifications = await database.read((executor) =>
-      readSetting(executor, sessionSettings.hasRequestedNotifications),
-    );
+    const { selection, hasRequestedNotifications } = await database.read(async (executor) => ({
+      selection: await readAppSelection(executor),
+      hasRequestedNotifications: await readSetting(
+        executor,
+        sessionSettings.hasRequestedNotifications,
+      ),
+    }));
+    if (isBlocking && selection) await appSelector.requestAuthorization().catch(() => false);
     if (!hasRequestedNotifications) await permissions.request('notifications').catch(() => false);
   }
 
@@ -101,7 +111,7 @@ export function createSessionService(
       plannedMinutes,
       startedAt: clock.now(),
       blocking: isBlocking,
-      startPage: read.format === 'audio' ? null : read.startPosition,
+      startPage: read.format === 'audio' ? null : await getReadPosition(executor, read),
     });
     await clearPendingLogs(executor);
     await insertSession(executor, session);
@@ -120,7 +130,7 @@ export function createSessionService(
     getCurrentSession: () => database.read(readCurrentSession),
 
     /** Returns the choices of the latest session, with which the next one starts. */
-    getPreferences: () =>
+    getPreferences: (): Promise<SessionPreferences> =>
       database.read(async (executor) => ({
         plannedMinutes: clampMinutes(await readSetting(executor, sessionSettings.plannedMinutes)),
         isBlocking: await readSetting(executor, sessionSettings.isBlocking),
@@ -156,10 +166,18 @@ export function createSessionService(
     resumeSession: () => changeSession(toResumedSession),
     extendSession: () => changeSession(toExtendedSession),
 
-    /** Blocks the selected apps for the rest of a session whose blocking failed. */
+    /**
+     * Blocks apps for the rest of a session whose blocking failed, after the picker if none is selected.
+     * @throws AppError `blockFailed`
+     */
     async retryBlocking(): Promise<void> {
-      await appSelector.requestAuthorization();
+      const isReady = (await database.read(readAppSelection))
+        ? await appSelector.requestAuthorization()
+        : (await appSelector.selectApps()) === 'selected';
+      if (!isReady) return;
       await changeSession((session) => ({ ...session, blocking: true }));
+      const session = await database.read(findActiveSession);
+      if (session && !session.blocking) throw new AppError('blockFailed');
     },
 
     /** Keeps the time read that was observed before the clock was set back. */

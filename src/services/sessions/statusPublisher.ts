@@ -1,10 +1,15 @@
 import { t } from 'i18next';
 import type { Executor } from '@/db/database';
 import { getBook } from '@/db/repositories/bookRepository';
+import { findCurrentBook } from '@/db/repositories/libraryRepository';
+import { getReadPosition } from '@/db/repositories/progressRepository';
+import { findActiveRead } from '@/db/repositories/readRepository';
 import { findActiveSession, findPendingLogSession } from '@/db/repositories/sessionRepository';
 import type { Book } from '@/domain/books/book';
+import { addDays, toLocalDate, toLocalNoon } from '@/domain/localDate';
 import type { Session } from '@/domain/sessions/session';
 import { getPlannedMs, getUnlockAtMs } from '@/domain/sessions/sessionTiming';
+import { formatPosition } from '@/i18n/positionLabels';
 import type { LocalNotification } from '@/platform/notifications';
 import type { SessionStatus, StatusBook } from '@/platform/sessionStatus';
 import type { Dependencies } from '../serviceContext';
@@ -20,14 +25,20 @@ function toStatusBook({ id, title, authors, spineColor }: Book): StatusBook {
   return { id, title, author: authors.join(', ') || null, spineColor };
 }
 
-async function readIdleStatus(_executor: Executor, _nowMs: number): Promise<SessionStatus> {
+async function readIdleStatus(executor: Executor, nowMs: number): Promise<SessionStatus> {
+  const book = await findCurrentBook(executor);
+  const read = book && (await findActiveRead(executor, book.id));
+  const position = read ? await getReadPosition(executor, read) : 0;
+  const today = toLocalDate(nowMs);
+  const streak = { dayCount: 0, includesToday: false };
+  const expiryDate = addDays(today, streak.includesToday ? 2 : 1);
   return {
     state: 'idle',
-    book: null,
-    progressFraction: null,
-    progressLabel: null,
-    streakDayCount: 0,
-    streakExpiresAtMs: 0,
+    book: book && toStatusBook(book),
+    progressFraction: read?.length ? position / read.length : null,
+    progressLabel: read && formatPosition(read, position),
+    streakDayCount: streak.dayCount,
+    streakExpiresAtMs: toLocalNoon(expiryDate).setHours(0),
   };
 }
 
