@@ -3,6 +3,7 @@ import { getYear, MINUTE_MS } from '@/domain/localDate';
 import type { Read } from '@/domain/reads/read';
 import { getReadNumber, type ReadHistory, type ReadSummary } from '@/domain/reads/readHistory';
 import { type Edition, getEndDate } from '@/domain/reads/readValidation';
+import type { reads } from './en/reads';
 import { formatDate, formatMinutes, joinDetails } from './format';
 
 /** Returns "First read", "Second read" and so on. `readNumber` starts at 1. */
@@ -54,4 +55,16 @@ export function formatReadTotals(read: ReadSummary): string {
     count > 0 &&
       (time ? t('reads.timeInSessions', { time, count }) : t('reads.counts.sessions', { count })),
   );
+}
+
+type PluralBase<Key> = Key extends `${infer Base}_${string}` ? Base : Key;
+type RecordKind = PluralBase<keyof typeof reads.counts>;
+
+/** Returns a list such as "2 reads, 5 sessions and 1 note". It omits kinds with a count of 0. */
+export function formatRecordCounts(counts: Partial<Record<RecordKind, number>>): string {
+  const items = Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => t(`reads.counts.${kind as RecordKind}`, { count }));
+  const lastItem = items.pop() ?? '';
+  return items.length > 0 ? t('reads.listEnd', { items: items.join(', '), lastItem }) : lastItem;
 }

@@ -12,6 +12,7 @@ import { useReadHistoryQuery, useYearProgressQuery } from '@/hooks/queries/readQ
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { RatingPanel } from '../rating/RatingPanel';
+import { useEndSessionConfirmation } from '../sessions/useEndSessionConfirmation';
 import { AppText } from '../ui/AppText';
 import { PushButton } from '../ui/PushButton';
 import { QueryView } from '../ui/QueryView';
@@ -57,6 +58,7 @@ function FinishForm({
   const { t } = useTranslation();
   const { reads } = useServices();
   const { closeSheet, isClosing } = useCurrentSheet();
+  const confirmSessionEnd = useEndSessionConfirmation();
   const { offerUndo } = useUndo();
   const today = useToday();
   const [history] = useState(initialHistory);
@@ -73,6 +75,7 @@ function FinishForm({
   const { dateRow, readEarlierRow } = useFinishDateRows(finishedAt, setFinishedAt, startedAt);
 
   const finish = useAction(async () => {
+    if (!(await confirmSessionEnd(bookId))) return;
     const move = { type: 'finish', readId: read?.id, finishedAt, rating } as const;
     offerUndo(await reads.moveBook(bookId, move));
     closeSheet();

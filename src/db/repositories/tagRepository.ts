@@ -35,3 +35,15 @@ export function listTags(executor: Executor) {
     .orderBy(desc(count()), asc(bookTags.tagKey))
     .all();
 }
+
+/** Returns the spelling under which the library already has `tag`, if it has it. */
+export async function findTagName(executor: Executor, tag: string): Promise<string | undefined> {
+  const row = await executor
+    .select({ name: bookTags.name })
+    .from(bookTags)
+    .where(eq(bookTags.tagKey, toTagKey(tag)))
+    .orderBy(bookTags.name)
+    .limit(1)
+    .get();
+  return row?.name;
+}

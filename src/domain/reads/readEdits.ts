@@ -12,7 +12,13 @@ import {
   type ReadSummary,
   toRead,
 } from './readHistory';
-import { type Edition, validateEdition, validateRating, validateRead } from './readValidation';
+import {
+  assertNoActiveSession,
+  type Edition,
+  validateEdition,
+  validateRating,
+  validateRead,
+} from './readValidation';
 
 /** What the reader enters for a past read or an edited one. */
 export interface ReadDetails extends Edition, Pick<Read, 'status' | 'startedAt' | 'rating'> {
@@ -95,7 +101,7 @@ export function planReadEdit(
 
 export function planReadDeletion(history: ReadHistory, readId: string): HistoryChange {
   const read = getReadSummary(history, readId);
-  if (read.activity.hasActiveSession) throw new AppError('bookHasActiveSession', { readId });
+  assertNoActiveSession([read]);
   return { book: getShelfWithout(history, read), deletedReadIds: [readId] };
 }
 

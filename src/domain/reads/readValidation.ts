@@ -9,6 +9,11 @@ export function validateRating(rating: Rating | null): void {
   if (rating !== null && !isValidRating(rating)) throw new AppError('ratingInvalid', { rating });
 }
 
+export function assertNoActiveSession(reads: ReadSummary[]): void {
+  const read = reads.find(({ activity }) => activity.hasActiveSession);
+  if (read) throw new AppError('bookHasActiveSession', { readId: read.id });
+}
+
 export function getEndDate(read: Read): LocalDate | null {
   return read.finishedAt ?? read.abandonedAt;
 }
@@ -54,12 +59,12 @@ export function validateEdition({ format, length }: Edition, storedRead?: ReadSu
   }
   if (!storedRead) return;
 
-  const { position, entryCount, hasActiveSession } = storedRead.activity;
+  const { position, entryCount } = storedRead.activity;
   if (!hasSameUnit(format, storedRead.format)) {
     if (position > 0 || entryCount > 0) {
       throw new AppError(isAudio ? 'readLoggedInPages' : 'readLoggedInMinutes', { position });
     }
-    if (hasActiveSession) throw new AppError('bookHasActiveSession', { readId: storedRead.id });
+    assertNoActiveSession([storedRead]);
   }
   if (length !== null && length < position) {
     throw isAudio

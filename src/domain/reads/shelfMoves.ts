@@ -12,7 +12,7 @@ import {
   type ReadSummary,
   toRead,
 } from './readHistory';
-import { type Edition, getMaxEndDate, validateRead } from './readValidation';
+import { assertNoActiveSession, type Edition, getMaxEndDate, validateRead } from './readValidation';
 
 export type ShelfMove =
   /** To Reading with a new read. `edition` defaults to the book's. */
@@ -122,9 +122,7 @@ export function planShelfMove(
   context: NewReadContext & { now: number },
 ): HistoryChange {
   const { book, reads } = history;
-  if (reads.some((read) => read.activity.hasActiveSession)) {
-    throw new AppError('bookHasActiveSession', { bookId: book.id });
-  }
+  assertNoActiveSession(reads);
   const shelf = TARGET_SHELVES[move.type];
   const change = shelf === book.shelf ? undefined : planReadChanges(history, move, context);
   if (!change) throw new AppError('shelfMoveUnavailable', { shelf: book.shelf, type: move.type });

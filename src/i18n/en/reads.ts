@@ -52,7 +52,7 @@ export const reads = {
   book: {
     moreActions: 'More actions',
     startSession: 'Start session',
-    backToSession: 'Back to session',
+    openSession: 'Open session',
     startReading: 'Start reading',
     readAgain: 'Read again',
     logProgress: 'Log progress',
@@ -63,9 +63,9 @@ export const reads = {
     duplicateTitle: 'Already in your library',
     duplicateMessage: 'This book is on your {{shelf}} shelf.',
     earlierRating: 'Your earlier rating. Tap a star to rate this read.',
-    details: 'Details',
-    isbn: 'ISBN',
-    added: 'Added',
+    yearBce: '{{year}} BCE',
+    isbn: 'ISBN {{isbn}}',
+    added: 'Added {{date}}',
     deleteTitle: 'Delete {{title}}?',
     deleteMessage: 'It will be removed from your library. This can’t be undone.',
     deleteMessageWithContents: 'This also deletes {{contents}}. It can’t be undone.',
@@ -94,6 +94,7 @@ export const reads = {
   history: {
     title: 'Reads',
     add: 'Add a read',
+    showEarlier: 'Show earlier reads',
     empty: 'Every time you read this book, it’s kept here with its own dates and rating.',
   },
 
@@ -134,10 +135,11 @@ export const reads = {
     outcome: 'How it ended',
     finish: 'Mark as finished',
     resume: 'Resume this read',
-    days: 'Days',
-    time: 'Time',
-    sessions: 'Sessions',
-    noValue: '–',
+    days_one: 'Day',
+    days_other: 'Days',
+    time: 'Time logged',
+    sessions_one: 'Session',
+    sessions_other: 'Sessions',
     deleteTitle: 'Delete this read?',
     deleteMessage: 'Its dates and rating go with it.',
     deleteMessageWithContents: 'Its dates and rating go with it, along with {{contents}}.',
@@ -171,13 +173,14 @@ export const readsErrors = {
   lengthBelowLoggedTime:
     'You’ve already logged {{hours, number}} h {{minutes, number}} min. Enter at least that length, or correct your progress first.',
   readLoggedInPages:
-    'This read’s progress is in pages, so it can’t become audio. To switch, move the book to To read and start over in audio.',
+    'This read’s progress is in pages, so it can’t become audio. Start a new read for the audiobook, or delete this read’s progress first.',
   readLoggedInMinutes:
-    'This read’s progress is in minutes, so it has to stay audio. To switch, move the book to To read and start over in the new format.',
+    'This read’s progress is in minutes, so it has to stay audio. Start a new read in the other format, or delete this read’s progress first.',
   bookHasActiveSession: 'A session is running for this book. End it first.',
   shelfMoveUnavailable: 'This book has moved in the meantime. Check its shelf and try again.',
   undoExpired: 'That can’t be undone any more, because the book has changed since.',
-  coverUnreadable: 'That image couldn’t be used as a cover. Try another one.',
+  coverUnreadable:
+    'That cover couldn’t be saved. Try another image, and check your phone’s free space.',
   bookTitleInvalid: 'Enter a title of up to {{maxLength, number}} characters.',
   tagTooLong: 'Keep each tag to {{maxLength, number}} characters or fewer.',
 };

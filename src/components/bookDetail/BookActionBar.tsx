@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOpenSheet } from '@/contexts/sheets';
+import { useAppTheme } from '@/contexts/theme';
+import { findLatestRead, type ReadHistory } from '@/domain/reads/readHistory';
+import { radii, shadows } from '@/theme/metrics';
+import { ProgressLogSheet } from '../progress/ProgressLogSheet';
+import { PushButton } from '../ui/PushButton';
+import { RoundButton } from '../ui/RoundButton';
+
+const BUTTON_SIZE = 50;
+
+interface BookActionBarProps {
+  history: ReadHistory;
+  /** Moves the book to Reading. */
+  onRead(): void;
+}
+
+/** The floating bar with the main action for the book's shelf. */
+export function BookActionBar({ history, onRead }: BookActionBarProps) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const { id: bookId, finishedReadCount } = history.book;
+  const activeRead = findLatestRead(history, 'active');
+
+  function getMainAction() {
+    if (!activeRead) {
+      return finishedReadCount > 0
+        ? ({ icon: 'repeat', label: t('reads.book.readAgain'), onPress: onRead } as const)
+        : ({ icon: 'book', label: t('reads.book.startReading'), onPress: onRead } as const);
+    }
+    if (activeRead.activity.hasActiveSession) {
+      const onPress = () => navigation.navigate('ActiveSession', undefined, { pop: true });
+      return { icon: 'timer', label: t('reads.book.openSession'), onPress } as const;
+    }
+    const onPress = () => navigation.navigate('SessionSetup', { bookId });
+    return { icon: 'play', label: t('reads.book.startSession'), onPress } as const;
+  }
+
+  return (
+    <View
+      style={[styles.bar, { backgroundColor: colors.sheetBackground, borderColor: colors.border }]}
+    >
+      {activeRead && (
+        <RoundButton
+          icon="bookmark-outline"
+          label={t('reads.book.logProgress')}
+          size={BUTTON_SIZE}
+          onPress={() => openSheet(<ProgressLogSheet bookId={bookId} />)}
+        />
+      )}
+      <PushButton {...getMainAction()} style={styles.mainButton} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: 6,
+    borderWidth: 1,
+    borderRadius: radii.full,
+    boxShadow: shadows.floating,
+  },
+  mainButton: { flex: 1, minHeight: BUTTON_SIZE, paddingVertical: 2, borderRadius: radii.full },
+});

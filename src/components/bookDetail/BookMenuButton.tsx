@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/contexts/services';
+import { useOpenSheet } from '@/contexts/sheets';
+import type { Book } from '@/domain/books/book';
+import { splitTitle } from '@/domain/books/titleParts';
+import { showErrorToast, showToast } from '@/hooks/toasts';
+import { useAction } from '@/hooks/useAction';
+import { formatRecordCounts } from '@/i18n/readLabels';
+import type { UndoToken } from '@/services/reads/readService';
+import { useUndo } from '../reads/useUndo';
+import { useEndSessionConfirmation } from '../sessions/useEndSessionConfirmation';
+import { useConfirmation } from '../ui/ConfirmationSheet';
+import { type MenuItem, MenuSheet } from '../ui/MenuSheet';
+import { RoundButton } from '../ui/RoundButton';
+
+interface BookMenuButtonProps {
+  book: Book;
+  undoToken: UndoToken | null;
+  onAbandon(): void;
+}
+
+export function BookMenuButton({ book, undoToken, onAbandon }: BookMenuButtonProps) {
+  const { t } = useTranslation();
+  const { books } = useServices();
+  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
+  const confirm = useConfirmation();
+  const confirmSessionEnd = useEndSessionConfirmation();
+  const { undoAction } = useUndo();
+  const title = splitTitle(book.title).mainTitle;
+
+  const deletion = useAction(async () => {
+    const contents = formatRecordCounts(await books.countContents(book.id));
+    const isConfirmed = await confirm({
+      title: t('reads.book.deleteTitle', { title }),
+      message: contents
+        ? t('reads.book.deleteMessageWithContents', { contents })
+        : t('reads.book.deleteMessage'),
+      confirmLabel: t('reads.book.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed || !(await confirmSessionEnd(book.id))) return;
+    await books.deleteBook(book.id);
+    navigation.goBack();
+    showToast(t('reads.book.deleted'));
+  });
+
+  const items: (MenuItem | false)[] = [
+    undoToken !== null && {
+      icon: 'arrow-undo-outline',
+      label: t('reads.undoLastChange'),
+      description: t(`reads.completedActions.${undoToken.action}`),
+      onPress: () => undoAction(undoToken).catch(showErrorToast),
+    },
+    {
+      icon: 'pencil-outline',
+      label: t('reads.book.edit'),
+      onPress: () => navigation.navigate('EditBook', { bookId: book.id }),
+    },
+    book.shelf === 'reading' && {
+      icon: 'close-circle-outline',
+      label: t('reads.statuses.abandoned'),
+      description: t('reads.book.abandonHint'),
+      onPress: onAbandon,
+    },
+    {
+      icon: 'trash-outline',
+      label: t('reads.book.delete'),
+      isDestructive: true,
+      onPress: deletion.run,
+    },
+  ];
+
+  return (
+    <RoundButton
+      icon="ellipsis-horizontal"
+      label={t('reads.book.moreActions')}
+      onPress={() =>
+        openSheet(<MenuSheet title={title} items={items.filter((item) => item !== false)} />)
+      }
+    />
+  );
+}
