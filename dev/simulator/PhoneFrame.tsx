@@ -3,32 +3,18 @@ import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Icon } from '@/components/ui/Icon';
-import { AppThemeProvider, useAppTheme } from '@/contexts/theme';
-import { formatTime } from '@/i18n/format';
 import { fontAssets } from '@/theme/fontAssets';
 import { device } from './device';
 import { StoreDialogs } from './pro/StoreDialogs';
 import { HomeScreen } from './sessions/HomeScreen';
 import { ScreenTimeDialogs } from './sessions/ScreenTimeDialogs';
+import { StatusBar } from './StatusBar';
 import { SystemSettings } from './SystemSettings';
-import { useDeviceTime } from './useDeviceTime';
 
 /** The same width as the media query in simulator.css. */
 const MIN_FRAMED_WIDTH = 760;
 const FRAMED_INSETS = { top: 44, bottom: 28, left: 0, right: 0 };
 const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
-
-function StatusBar() {
-  const { colors } = useAppTheme();
-  return (
-    <div className="status-bar" aria-hidden style={{ color: colors.text }}>
-      <span>{formatTime(useDeviceTime())}</span>
-      <Icon name="wifi" size={17} />
-      <Icon name="battery-full" size={22} />
-    </div>
-  );
-}
 
 export function PhoneFrame({ children }: { children: ReactNode }) {
   useFonts(fontAssets);
@@ -65,11 +51,7 @@ export function PhoneFrame({ children }: { children: ReactNode }) {
       <ScreenTimeDialogs />
       <StoreDialogs />
       <SystemSettings />
-      {isFramed && (
-        <AppThemeProvider appearance={process === 'foreground' ? undefined : 'dark'}>
-          <StatusBar />
-        </AppThemeProvider>
-      )}
+      {isFramed && <StatusBar />}
     </main>
   );
 }

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { device } from './device';
 
-function subscribeToTime(listener: () => void) {
+export function subscribeToTime(listener: () => void) {
   const timer = setInterval(listener, 250);
   const unsubscribe = device.clock.state.subscribe(listener);
   return () => {

@@ -1,0 +1,24 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useSyncExternalStore } from 'react';
+import { formatTime } from '@/i18n/format';
+import { subscribeToTime, useDeviceTime } from './useDeviceTime';
+
+/** expo-status-bar does nothing on the web, so the bar takes the colour of the header's first text. */
+function readHeaderColor(): string {
+  const texts = [...document.querySelectorAll('[data-testid=app] [dir=auto]')];
+  const headerText = texts.find((text) =>
+    text.checkVisibility({ visibilityProperty: true, opacityProperty: true }),
+  );
+  return headerText ? getComputedStyle(headerText).color : 'white';
+}
+
+export function StatusBar() {
+  const color = useSyncExternalStore(subscribeToTime, readHeaderColor);
+  return (
+    <div className="status-bar" aria-hidden style={{ color }}>
+      <span>{formatTime(useDeviceTime())}</span>
+      <Ionicons name="wifi" size={17} color={color} />
+      <Ionicons name="battery-full" size={22} color={color} />
+    </div>
+  );
+}
