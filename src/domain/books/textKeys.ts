@@ -17,7 +17,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  // A single space is not matched, so text that is already collapsed is not copied.
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** Returns a key under which texts that differ only in case, accents or punctuation are equal. */

@@ -1,7 +1,7 @@
 import { toAuthorKey, toTextKey } from './textKeys';
 
 const TRAILING_PARENTHESES_PATTERN = /\(([^()]*)\)$/;
-const SERIES_PATTERN = /(?:#\s*|\bbook\s+)\d/i;
+const SERIES_PATTERN = /(?:#\s*|\bbook\s+)(\d+(?:\.\d+)?(?:-\d+(?:\.\d+)?)?)/i;
 const EDITION_PATTERN = /\b(?:edition|classics)\s*$/i;
 
 export interface TitleParts {
@@ -30,4 +30,20 @@ export function splitTitle(title: string): TitleParts {
 /** Returns the key that editions of one book share: base title and first author. */
 export function toMatchKey(book: { title: string; authors: string[] }): string {
   return `${toTextKey(splitTitle(book.title).baseTitle)}|${toAuthorKey(book.authors[0] ?? '')}`;
+}
+
+/** Whether `text`, the content of trailing parentheses, is a series or edition suffix. */
+export function isTitleSuffix(text: string): boolean {
+  return SERIES_PATTERN.test(text) || EDITION_PATTERN.test(text);
+}
+
+/** Returns the text key of the series suffix of `title`, or an empty string if it has none. */
+export function toSeriesKey(title: string): string {
+  const { series } = splitTitle(title);
+  return series ? toTextKey(series) : '';
+}
+
+/** Returns the first volume number of a series suffix, such as "1", "2.5" or "1-3". */
+export function getVolume(series: string): string | null {
+  return SERIES_PATTERN.exec(series)?.[1] ?? null;
 }

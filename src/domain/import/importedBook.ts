@@ -31,6 +31,14 @@ export interface ImportedBook extends Pick<
   notes: string[];
 }
 
+/** What an import needs of a book that is already stored. */
+export interface LibraryBook extends Pick<
+  BookRecord,
+  'id' | 'title' | 'authors' | 'isbn13' | 'coverPath' | 'spineColor'
+> {
+  matchKey: string;
+}
+
 /** Collapses `text` and cuts it to `MAX_TITLE_LENGTH` without splitting a surrogate pair. */
 export function toStoredTitle(text: string): string {
   const title = collapseWhitespace(text);

@@ -1,0 +1,86 @@
+import { collapseWhitespace } from '../../books/textKeys';
+import { ITEMS_PER_STEP, type Steps } from '../../steps';
+import { type ClippingMetadata, parseMetadataLine } from './metadataLine';
+
+const SEPARATOR_PATTERN = /(?:^|\n)={10}[^\S\n]*(?=\n|$)/g;
+const METADATA_LINE_PATTERN = /(?:^|\n)[-–][^\S\n][^\n|]*\|[^\n]*/;
+const LIMIT_MESSAGE_PATTERN = /^<[^<>=/]{10,}>$/;
+const LIMIT_KEYWORD_PATTERN = /clipping limit|上限/i;
+
+export type EntrySkipReason = 'unreadable' | 'bookmark' | 'empty' | 'clippingLimit';
+
+/** A highlight or a note. */
+export interface Clipping extends ClippingMetadata {
+  titleLine: string;
+  text: string;
+}
+
+export interface ClippingsFile {
+  format: 'clippings';
+  entryCount: number;
+  clippings: Clipping[];
+  skipCounts: Record<EntrySkipReason, number>;
+}
+
+/** Removes the message that a Kindle appends to the highlight that reaches a publisher's limit. */
+function removeLimitMessage(body: string): string {
+  const index = body.endsWith('>') ? body.lastIndexOf('<') : -1;
+  return index > 0 && LIMIT_KEYWORD_PATTERN.test(body.slice(index))
+    ? body.slice(0, index).trimEnd()
+    : body;
+}
+
+function parseEntry(
+  block: string,
+  collapseTitle: (text: string) => string,
+): Clipping | EntrySkipReason {
+  const match = METADATA_LINE_PATTERN.exec(block);
+  if (!match) return 'unreadable';
+  const titleLine = collapseTitle(block.slice(0, match.index));
+  const metadata = parseMetadataLine(match[0]);
+  if (!titleLine || !metadata) return 'unreadable';
+  const { kind, pages, locations, createdAt } = metadata;
+  if (kind === 'bookmark') return kind;
+  const body = block.slice(match.index + match[0].length).trim();
+  if (!body) return 'empty';
+  if (kind === 'highlight' && LIMIT_MESSAGE_PATTERN.test(body)) return 'clippingLimit';
+  return {
+    kind,
+    pages,
+    locations,
+    createdAt,
+    titleLine,
+    text: kind === 'note' ? body : removeLimitMessage(body),
+  };
+}
+
+/** Parses the decoded text of a Kindle's "My Clippings.txt". */
+export function* parseClippings(text: string): Steps<ClippingsFile> {
+  const file: ClippingsFile = {
+    format: 'clippings',
+    entryCount: 0,
+    clippings: [],
+    skipCounts: { unreadable: 0, bookmark: 0, empty: 0, clippingLimit: 0 },
+  };
+  // Consecutive entries usually have the same title, and then share one string.
+  let lastTitle = { text: '', collapsed: '' };
+  function collapseTitle(titleText: string): string {
+    if (titleText !== lastTitle.text)
+      lastTitle = { text: titleText, collapsed: collapseWhitespace(titleText) };
+    return lastTitle.collapsed;
+  }
+
+  for (let offset = 0, blockCount = 1; offset < text.length; blockCount++) {
+    SEPARATOR_PATTERN.lastIndex = offset;
+    const separator = SEPARATOR_PATTERN.exec(text);
+    const block = text.slice(offset, separator?.index).trim();
+    offset = separator ? SEPARATOR_PATTERN.lastIndex : text.length;
+    if (blockCount % ITEMS_PER_STEP === 0) yield offset / text.length;
+    if (!block) continue;
+    const entry = parseEntry(block, collapseTitle);
+    file.entryCount++;
+    if (typeof entry === 'string') file.skipCounts[entry]++;
+    else file.clippings.push(entry);
+  }
+  return file;
+}

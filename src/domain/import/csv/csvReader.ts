@@ -1,0 +1,65 @@
+import { AppError } from '../../appError';
+
+const QUOTE_CODE = 0x22;
+const LINE_FEED_CODE = 0x0a;
+
+/** Reads RFC 4180 records from text with LF line ends. */
+export class CsvReader {
+  /**
+   * @param offset Index in `text` of the next record.
+   * @param rowNumber Spreadsheet row number of the record that was read last.
+   */
+  constructor(
+    private readonly text: string,
+    private readonly delimiter: string,
+    public offset = 0,
+    public rowNumber = 0,
+  ) {}
+
+  /** Index of the next delimiter. It is kept so that rows without one do not repeat the search. */
+  private delimiterIndex = -1;
+
+  /**
+   * Returns the untrimmed cells of the next record, or null at the end of the text.
+   * @throws AppError `unclosedQuote`
+   */
+  readRow(): string[] | null {
+    const { text, delimiter } = this;
+    let { offset, delimiterIndex } = this;
+    if (offset >= text.length) return null;
+    const row = ++this.rowNumber;
+    const cells: string[] = [];
+    let lineEnd = -1;
+    for (;;) {
+      let end: number;
+      if (text.charCodeAt(offset) === QUOTE_CODE) {
+        let cell = '';
+        for (;;) {
+          end = text.indexOf('"', offset + 1) + 1;
+          if (end === 0) throw new AppError('unclosedQuote', { row });
+          if (text.charCodeAt(end) !== QUOTE_CODE) break;
+          cell += text.slice(offset + 1, end);
+          offset = end;
+        }
+        cells.push(cell + text.slice(offset + 1, end - 1));
+      } else {
+        if (delimiterIndex < offset) delimiterIndex = findEnd(text, delimiter, offset);
+        if (lineEnd < offset) lineEnd = findEnd(text, '\n', offset);
+        end = delimiterIndex < lineEnd ? delimiterIndex : lineEnd;
+        cells.push(text.slice(offset, end));
+      }
+      offset = end + 1;
+      if (end === text.length || text.charCodeAt(end) === LINE_FEED_CODE) break;
+      if (text[end] !== delimiter) throw new AppError('unclosedQuote', { row });
+    }
+    this.offset = offset;
+    this.delimiterIndex = delimiterIndex;
+    return cells;
+  }
+}
+
+/** Returns the index of the first `terminator` from `offset`, or the length of `text`. */
+export function findEnd(text: string, terminator: string, offset: number): number {
+  const index = text.indexOf(terminator, offset);
+  return index < 0 ? text.length : index;
+}

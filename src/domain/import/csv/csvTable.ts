@@ -1,0 +1,140 @@
+import { AppError, hasErrorCode } from '../../appError';
+import { unescapeFormula } from '../../export/csvCells';
+import { READ_HISTORY_COLUMN } from '../../export/readHistory';
+import { ITEMS_PER_STEP, type Steps } from '../../steps';
+import { MAX_RECORD_COUNT } from '../limits';
+import { CsvReader, findEnd } from './csvReader';
+
+const HEADER_SEARCH_LINE_COUNT = 20;
+const MAX_HEADER_LENGTH = 100_000;
+const DELIMITERS = [',', ';', '\t', '|'];
+/** Excel's delimiter declaration. A spreadsheet does not show it as a row. */
+const DECLARATION_PATTERN = /^"?sep=(.)"?\n/i;
+
+/** The header names of each column that is read, in order of preference. */
+const COLUMN_NAMES = {
+  title: ['Title'],
+  author: ['Author', 'Authors'],
+  additionalAuthors: ['Additional Authors'],
+  isbn: ['ISBN/UID', 'ISBN'],
+  isbn13: ['ISBN13'],
+  rating: ['My Rating', 'Star Rating'],
+  binding: ['Binding', 'Format'],
+  pageCount: ['Number of Pages'],
+  originalYear: ['Original Publication Year'],
+  editionYear: ['Year Published'],
+  dateRead: ['Date Read', 'Last Date Read'],
+  datesRead: ['Dates Read'],
+  dateAdded: ['Date Added'],
+  tags: ['Bookshelves', 'Tags'],
+  status: ['Exclusive Shelf', 'Read Status'],
+  review: ['My Review', 'Review'],
+  privateNotes: ['Private Notes'],
+  readCount: ['Read Count'],
+  readHistory: [READ_HISTORY_COLUMN],
+};
+type Column = keyof typeof COLUMN_NAMES;
+const COLUMNS = Object.keys(COLUMN_NAMES) as Column[];
+
+/** A Hushleaf export has Goodreads's columns and `READ_HISTORY_COLUMN`. */
+export type CsvFormat = 'goodreads' | 'storygraph' | 'hushleaf';
+export type CsvCells = Record<Column, string>;
+
+export interface CsvHeader {
+  format: CsvFormat;
+  delimiter: string;
+  rowNumber: number;
+  /** Index in the text of the first data row. */
+  dataOffset: number;
+  cellCount: number;
+  /** -1 for an absent column. */
+  columnIndexes: Record<Column, number>;
+}
+
+export interface CsvRow {
+  rowNumber: number;
+  cells: CsvCells;
+  /** Whether the row ends before the status column. */
+  isTruncated: boolean;
+  /** Whether the row has text beyond the last header cell. */
+  hasExtraCells: boolean;
+}
+
+const toNameKey = (name: string) => name.toLowerCase().replace(/[\s"_/-]/g, '');
+
+function readHeaderKeys(line: string, delimiter: string): string[] {
+  try {
+    return new CsvReader(line, delimiter).readRow()?.map(toNameKey) ?? [];
+  } catch (error) {
+    if (hasErrorCode(error, 'unclosedQuote')) return [];
+    throw error;
+  }
+}
+
+function matchHeader(keys: string[]) {
+  const findIndex = (name: string) => keys.indexOf(toNameKey(name));
+  const columnIndexes = Object.fromEntries(
+    COLUMNS.map((column) => [
+      column,
+      COLUMN_NAMES[column].map(findIndex).find((index) => index >= 0) ?? -1,
+    ]),
+  ) as CsvHeader['columnIndexes'];
+  if (Math.min(columnIndexes.title, columnIndexes.author, columnIndexes.status) < 0) return null;
+  const siteFormat = findIndex('Exclusive Shelf') >= 0 ? 'goodreads' : 'storygraph';
+  const format: CsvFormat = columnIndexes.readHistory >= 0 ? 'hushleaf' : siteFormat;
+  return { format, columnIndexes, cellCount: keys.length };
+}
+
+export function findCsvHeader(text: string): CsvHeader | null {
+  const [declaration = '', ...declaredDelimiters] = DECLARATION_PATTERN.exec(text) ?? [];
+  let offset = declaration.length;
+  for (let rowNumber = 1; rowNumber <= HEADER_SEARCH_LINE_COUNT; rowNumber++) {
+    const line = text.slice(offset, findEnd(text, '\n', offset));
+    offset += line.length + 1;
+    if (line.length > MAX_HEADER_LENGTH) continue;
+    for (const delimiter of [...declaredDelimiters, ...DELIMITERS]) {
+      const header = matchHeader(readHeaderKeys(line, delimiter));
+      if (header) return { ...header, delimiter, rowNumber, dataOffset: offset };
+    }
+  }
+  return null;
+}
+
+/** Joining two exports repeats the header among the rows. */
+function isRepeatedHeader(cells: CsvCells): boolean {
+  return (
+    cells.title.toLowerCase() === 'title' &&
+    COLUMN_NAMES.status.map(toNameKey).includes(toNameKey(cells.status))
+  );
+}
+
+/**
+ * Reads the non-empty data rows.
+ * @throws AppError `unclosedQuote`, `tooManyRecords`
+ */
+export function* readCsvRows(text: string, header: CsvHeader): Steps<CsvRow[]> {
+  const { columnIndexes, cellCount, format } = header;
+  const reader = new CsvReader(text, header.delimiter, header.dataOffset, header.rowNumber);
+  const hasText = (value: string) => value.trim() !== '';
+  const rows: CsvRow[] = [];
+  for (let values = reader.readRow(); values; values = reader.readRow()) {
+    if (reader.rowNumber % ITEMS_PER_STEP === 0) yield reader.offset / text.length;
+    if (!values.some(hasText)) continue;
+    const cells = {} as CsvCells;
+    for (const column of COLUMNS) {
+      const index = columnIndexes[column];
+      const cell = index < 0 ? '' : (values[index] ?? '').trim();
+      cells[column] = format === 'hushleaf' ? unescapeFormula(cell) : cell;
+    }
+    if (isRepeatedHeader(cells)) continue;
+    if (rows.length === MAX_RECORD_COUNT)
+      throw new AppError('tooManyRecords', { limit: MAX_RECORD_COUNT });
+    rows.push({
+      rowNumber: reader.rowNumber,
+      cells,
+      isTruncated: values.length <= columnIndexes.status,
+      hasExtraCells: values.slice(cellCount).some(hasText),
+    });
+  }
+  return rows;
+}
