@@ -43,7 +43,12 @@ export function Chip({ label, icon, isSelected, style, ...props }: ChipProps) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 3,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
   pill: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -6,7 +6,7 @@ import { textVariants } from '@/theme/typography';
 import { Icon } from './Icon';
 
 /** Keeps toasts above the tab bar and the action bar of a screen. */
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 92;
 
 export function ToastHost() {
   const { colors, isDark } = useAppTheme();
