@@ -1,5 +1,6 @@
-import { Screen } from '@/components/ui/Screen';
+import { DraftEditor } from '@/components/notes/DraftEditor';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function NoteEditorScreen() {
-  return <Screen title="NoteEditor">{null}</Screen>;
+export function NoteEditorScreen({ route: { params } }: ScreenProps<'NoteEditor'>) {
+  return <DraftEditor kind="note" bookId={params.bookId} id={params.noteId} />;
 }

@@ -1,5 +1,110 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { NoteBookHeader } from '@/components/notes/NoteBookHeader';
+import { AddNoteButton, AskNotesButton } from '@/components/notes/NoteButtons';
+import { NoteList } from '@/components/notes/NoteList';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { MessageView } from '@/components/ui/MessageView';
+import { PushButton } from '@/components/ui/PushButton';
+import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
+import { SearchInput } from '@/components/ui/SearchInput';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextButton } from '@/components/ui/TextButton';
+import { useServices } from '@/contexts/services';
+import { NOTE_KINDS } from '@/domain/notes/noteEntry';
+import { useNoteCountQuery } from '@/hooks/queries/noteQueries';
+import { useAction } from '@/hooks/useAction';
+import { useDebouncedText } from '@/hooks/useDebouncedText';
+import type { ScreenProps } from '@/navigation/routes';
+import { GUTTER } from '@/theme/metrics';
 
-export function NotesScreen() {
-  return <Screen title="Notes">{null}</Screen>;
+const KIND_OPTIONS = ['all', ...NOTE_KINDS] as const;
+
+export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>) {
+  const bookId = route.params?.bookId;
+  const { t } = useTranslation();
+  const { notes } = useServices();
+  const { data: entryCount } = useNoteCountQuery(bookId);
+  const [text, setText] = useState('');
+  const [kind, setKind] = useState<(typeof KIND_OPTIONS)[number]>('all');
+  const searchText = useDebouncedText(text);
+  const exportMarkdown = useAction(notes.exportMarkdown);
+  const clearFilter = useCallback(() => {
+    setText('');
+    setKind('all');
+  }, []);
+
+  if (entryCount === 0) {
+    return (
+      <Screen title={t('notes.title')}>
+        <MessageView
+          icon="create-outline"
+          title={t('notes.emptyTitle')}
+          message={t(bookId ? 'notes.emptyBook' : 'notes.emptyLibrary')}
+        >
+          {bookId ? (
+            <AddNoteButton bookId={bookId} isPrimary />
+          ) : (
+            <PushButton
+              label={t('notes.chooseBook')}
+              onPress={() => navigation.navigate('Shelf', {})}
+            />
+          )}
+          <TextButton
+            label={t('notes.importClippings')}
+            onPress={() => navigation.navigate('Import')}
+          />
+        </MessageView>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('notes.title')}
+      isScrollable={false}
+      actions={
+        bookId ? (
+          <RoundButton
+            icon="share-outline"
+            label={t('notes.exportMarkdown')}
+            onPress={() => exportMarkdown.run(bookId)}
+          />
+        ) : null
+      }
+      footer={
+        // During a search, the space above the keyboard goes to the results.
+        text === '' && (
+          <ButtonRow>
+            <AskNotesButton bookId={bookId} isPrimary={!bookId} />
+            {bookId ? <AddNoteButton bookId={bookId} isPrimary /> : null}
+          </ButtonRow>
+        )
+      }
+    >
+      <View style={styles.controls}>
+        {bookId ? <NoteBookHeader bookId={bookId} /> : null}
+        <SearchInput label={t('notes.search')} value={text} onChangeText={setText} />
+        <SegmentedControl
+          label={t('notes.filter')}
+          options={KIND_OPTIONS}
+          value={kind}
+          getOptionLabel={(option) => t(`notes.filters.${option}`)}
+          onChange={(option) => setKind(option)}
+        />
+      </View>
+      <NoteList
+        bookId={bookId}
+        kind={kind === 'all' ? undefined : kind}
+        text={searchText}
+        onClearFilter={clearFilter}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 12 },
+});

@@ -1,5 +1,6 @@
-import { Screen } from '@/components/ui/Screen';
+import { DraftEditor } from '@/components/notes/DraftEditor';
+import type { ScreenProps } from '@/navigation/routes';
 
-export function QuoteEditorScreen() {
-  return <Screen title="QuoteEditor">{null}</Screen>;
+export function QuoteEditorScreen({ route: { params } }: ScreenProps<'QuoteEditor'>) {
+  return <DraftEditor kind="quote" bookId={params.bookId} id={params.quoteId} />;
 }

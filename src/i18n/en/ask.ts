@@ -1,3 +1,7 @@
-export const ask = {};
+export const ask = {
+  title: 'Ask my notes',
+  cloudAi: 'Cloud AI',
+  cloudAiHint: 'Asks before any note is sent',
+};
 
 export const askErrors = {};
