@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Touchable } from '@/components/ui/Touchable';
@@ -21,6 +22,7 @@ interface SessionLengthPickerProps {
 export function SessionLengthPicker({ minutes, endTime, onChange }: SessionLengthPickerProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isTallScreen = useSafeAreaFrame().height > 740;
   const { minSessionMinutes } = useServices().device.configuration;
 
   function selectMinutes(count: number) {
@@ -35,7 +37,7 @@ export function SessionLengthPicker({ minutes, endTime, onChange }: SessionLengt
   }
 
   return (
-    <View style={styles.picker}>
+    <View style={[styles.picker, { paddingVertical: isTallScreen ? 24 : 0 }]}>
       <View style={styles.stepper}>
         <RoundButton
           icon="remove"
@@ -94,7 +96,7 @@ export function SessionLengthPicker({ minutes, endTime, onChange }: SessionLengt
 }
 
 const styles = StyleSheet.create({
-  picker: { flexGrow: 1, maxHeight: 230, justifyContent: 'center', gap: 18, paddingBottom: 6 },
+  picker: { gap: 18 },
   stepper: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: '5%' },
   value: { flex: 1 },
   presets: { flexDirection: 'row', marginHorizontal: -3 },

@@ -49,7 +49,7 @@ export function SessionSetupForm({
       <Card style={styles.book}>
         <BookCover book={book} width={44} />
         <View style={styles.texts}>
-          <AppText variant="section" numberOfLines={2}>
+          <AppText variant="section" numberOfLines={2} maxFontSizeMultiplier={1.6}>
             {book.title}
           </AppText>
           <StartPositionText bookId={book.id} />

@@ -1,4 +1,4 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Session } from '@/domain/sessions/session';
 import type { Executor } from '../database';
 import { sessions } from '../schema/sessions';
@@ -36,6 +36,8 @@ export async function updateSessionState(executor: Executor, session: Session): 
   await executor.update(sessions).set(changes).where(eq(sessions.id, id));
 }
 
-export async function clearPendingLogs(executor: Executor): Promise<void> {
-  await executor.update(sessions).set({ isLogPending: false }).where(IS_LOG_PENDING);
+/** Clears the pending log of `sessionId`, or of every session when it is omitted. */
+export async function clearPendingLogs(executor: Executor, sessionId?: string): Promise<void> {
+  const condition = and(IS_LOG_PENDING, sessionId ? eq(sessions.id, sessionId) : undefined);
+  await executor.update(sessions).set({ isLogPending: false }).where(condition);
 }

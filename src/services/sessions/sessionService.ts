@@ -5,7 +5,6 @@ import { findActiveRead } from '@/db/repositories/readRepository';
 import {
   clearPendingLogs,
   findActiveSession,
-  findPendingLogSession,
   insertSession,
 } from '@/db/repositories/sessionRepository';
 import { readSetting, writeSetting } from '@/db/repositories/settingRepository';
@@ -203,10 +202,7 @@ export function createSessionService(
 
     /** Stops asking for the log of `sessionId`. The session keeps its time read. */
     dismissLog: (sessionId: string) =>
-      database.write(async (executor) => {
-        const session = await findPendingLogSession(executor);
-        if (session?.id === sessionId) await clearPendingLogs(executor);
-      }),
+      database.write((executor) => clearPendingLogs(executor, sessionId)),
   };
 }
 
