@@ -1,13 +1,13 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '@/contexts/theme';
 import { getFallbackSpineColor } from '@/domain/books/spineColor';
-import type { SpineBook } from '@/domain/books/spineLayout';
+import { MAX_SPINE_HEIGHT, type SpineBook } from '@/domain/books/spineLayout';
+import { SPINE_GAP } from '@/domain/books/spineRows';
 import type { Background } from '@/domain/pro/background';
 import { usePreviewBooksQuery } from '@/hooks/queries/proQueries';
-import { bookColors } from '@/theme/bookColors';
 import { GUTTER, radii } from '@/theme/metrics';
+import { ShelfBoard } from '../books/ShelfBoard';
 import { Spine } from '../books/Spine';
 import { AppText } from '../ui/AppText';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -25,7 +25,7 @@ const EXAMPLE_SPINES = [
 
 export function BackgroundPreview({ background }: { background: Background }) {
   const { t } = useTranslation();
-  const { colors, isDark } = useAppTheme();
+  const { colors } = useAppTheme();
   const { data: ownBooks } = usePreviewBooksQuery();
   const exampleBooks = EXAMPLE_SPINES.map(([id, pageCount]): SpineBook => {
     const title = t(`pro.background.previewSpines.${id}`);
@@ -55,10 +55,7 @@ export function BackgroundPreview({ background }: { background: Background }) {
             <Spine key={book.id} book={book} />
           ))}
         </View>
-        <LinearGradient
-          colors={isDark ? bookColors.darkShelf : bookColors.lightShelf}
-          style={styles.board}
-        />
+        <ShelfBoard />
       </View>
     </View>
   );
@@ -66,13 +63,13 @@ export function BackgroundPreview({ background }: { background: Background }) {
 
 const styles = StyleSheet.create({
   frame: { paddingBottom: 28, borderRadius: radii.sheet, overflow: 'hidden' },
-  headings: { alignItems: 'flex-start', gap: 16, paddingHorizontal: GUTTER, paddingTop: GUTTER },
+  headings: { alignItems: 'flex-start', gap: 8, paddingHorizontal: GUTTER, paddingTop: GUTTER },
   spines: {
-    height: 142,
+    height: MAX_SPINE_HEIGHT,
+    marginTop: 32,
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: 2,
+    gap: SPINE_GAP,
     paddingLeft: GUTTER,
   },
-  board: { height: 9, boxShadow: bookColors.shelfShadow },
 });

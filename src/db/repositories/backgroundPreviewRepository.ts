@@ -3,8 +3,8 @@ import type { SpineBook } from '@/domain/books/spineLayout';
 import type { Executor } from '../database';
 import { books } from '../schema/books';
 
-/** Enough of the narrowest spines to fill a phone's width. */
-const PREVIEW_BOOK_COUNT = 14;
+/** Few enough to leave part of the picture in view. */
+const PREVIEW_BOOK_COUNT = 6;
 
 /** Lists the most recently active books, with one indexed query per shelf. */
 export async function listPreviewBooks(executor: Executor): Promise<SpineBook[]> {
