@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { parseIsbn } from '@hushleaf/contract/isbn';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +19,18 @@ export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>) {
   const insets = useSafeAreaInsets();
   const [text, setText] = useState('');
   const searchText = useDebouncedText(text, SEARCH_DELAY_MS);
+  const scrollRef = useRef<ScrollView>(null);
+
+  function changeText(newText: string) {
+    setText(newText);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function openPrefilledForm() {
+    const isbn13 = parseIsbn(text);
+    navigation.navigate('ManualEntry', isbn13 ? { isbn13 } : { title: text });
+  }
+
   return (
     <Screen title={t('library.addBook')} exit="close" isScrollable={false}>
       <View style={styles.search}>
@@ -25,11 +38,11 @@ export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>) {
           label={t('library.add.searchLabel')}
           value={text}
           autoFocus
-          onChangeText={setText}
+          onChangeText={changeText}
         />
       </View>
       <ScrollView
-        key={searchText}
+        ref={scrollRef}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
@@ -48,7 +61,7 @@ export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>) {
             onPress={() => navigation.navigate('ManualEntry', {})}
           />
         </ButtonRow>
-        <CatalogSearch text={searchText} />
+        <CatalogSearch text={searchText} onEnterDetails={openPrefilledForm} />
       </ScrollView>
     </Screen>
   );

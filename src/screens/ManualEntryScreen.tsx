@@ -32,8 +32,8 @@ export function ManualEntryScreen({ route }: ScreenProps<'ManualEntry'>) {
       }
     >
       {isbn13 ? <Notice icon="barcode-outline" message={t('library.scan.notFound')} /> : null}
-      <BookFormFields form={form} />
       <ShelfChoiceFields choice={choice} onChange={setChoice} />
+      <BookFormFields form={form} />
     </Screen>
   );
 }

@@ -74,11 +74,11 @@ export function ShelfScreen({ route }: ScreenProps<'Shelf'>) {
         {(books) => {
           if (books.length === 0)
             return <NoBooksView filter={filter} onClearFilters={() => setSelectedFilter({})} />;
-          const listProps = { books, dataKey: query.dataKey, onEndReached: query.loadNextPage };
+          const listProps = { books, onEndReached: query.loadNextPage };
           return isList ? (
-            <BookList {...listProps} isShelfShown={!shelf} />
+            <BookList key={query.dataKey} {...listProps} isShelfShown={!shelf} />
           ) : (
-            <SpineGrid {...listProps} />
+            <SpineGrid key={query.dataKey} {...listProps} />
           );
         }}
       </QueryView>

@@ -1,6 +1,3 @@
-import { parseIsbn } from '@hushleaf/contract/isbn';
-import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/domain/appError';
 import { useCatalogSearchQuery } from '@/hooks/queries/libraryQueries';
@@ -15,18 +12,11 @@ import { TextButton } from '../ui/TextButton';
 import { SearchResults } from './SearchResults';
 
 /** The outcome of searching the catalogue for `text`. Every failure offers manual entry. */
-export const CatalogSearch = memo(function CatalogSearch({ text }: { text: string }) {
+export function CatalogSearch({ text, onEnterDetails }: { text: string; onEnterDetails(): void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const query = useCatalogSearchQuery(text, isOnline);
-  const manualEntryProps = {
-    label: t('library.add.enterDetails'),
-    onPress() {
-      const isbn13 = parseIsbn(text);
-      navigation.navigate('ManualEntry', isbn13 ? { isbn13 } : { title: text });
-    },
-  };
+  const manualEntryProps = { label: t('library.add.enterDetails'), onPress: onEnterDetails };
 
   if (!isOnline) {
     return (
@@ -78,4 +68,4 @@ export const CatalogSearch = memo(function CatalogSearch({ text }: { text: strin
       }
     </QueryView>
   );
-});
+}

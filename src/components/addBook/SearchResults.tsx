@@ -1,5 +1,6 @@
 import type { CatalogBook } from '@hushleaf/contract/books';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenSheet } from '@/contexts/sheets';
@@ -10,7 +11,7 @@ import { joinDetails } from '@/i18n/format';
 import { MIN_TOUCH_SIZE, radii } from '@/theme/metrics';
 import { BookRow, BookRowsSkeleton } from '../books/BookRow';
 import { formatYear, getBookLabel } from '../books/bookLabels';
-import { Chip } from '../ui/Chip';
+import { ShelfBadge } from '../books/ShelfBadge';
 import { Icon } from '../ui/Icon';
 import { QueryView } from '../ui/QueryView';
 import { AddBookSheet } from './AddBookSheet';
@@ -32,7 +33,7 @@ function SearchResult({ book, ownedBook }: { book: CatalogBook; ownedBook: Book 
         book={book}
         details={details}
         aria-label={t('library.add.ownedResultLabel', { book: getBookLabel(book), shelf })}
-        accessory={<Chip icon="checkmark" label={shelf} />}
+        accessory={<ShelfBadge shelf={ownedBook.shelf} />}
         onPress={() => navigation.navigate('Book', { bookId: ownedBook.id, isDuplicate: true })}
       />
     );
@@ -53,7 +54,7 @@ function SearchResult({ book, ownedBook }: { book: CatalogBook; ownedBook: Book 
 }
 
 /** Catalogue books, with those already in the library marked by their shelf. */
-export function SearchResults({ books }: { books: CatalogBook[] }) {
+export const SearchResults = memo(function SearchResults({ books }: { books: CatalogBook[] }) {
   return (
     <QueryView query={useOwnershipQuery(books)} skeleton={<BookRowsSkeleton />}>
       {(results) => (
@@ -65,7 +66,7 @@ export function SearchResults({ books }: { books: CatalogBook[] }) {
       )}
     </QueryView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   addIcon: {

@@ -6,6 +6,7 @@ import { playSuccessHaptic } from '@/hooks/haptics';
 import { showToast } from '@/hooks/toasts';
 import { useToday } from '@/hooks/useToday';
 import type { NewBook, ShelfChoice } from '@/services/library/libraryService';
+import { defaultShelfStore } from '@/stores/defaultShelf';
 
 /**
  * Holds the shelf choice of a new book and saves the book with it. `onSave` runs before the
@@ -17,7 +18,7 @@ export function useAddBook(onSave: () => void) {
   const navigation = useNavigation();
   const today = useToday();
   const [choice, setChoice] = useState<ShelfChoice>({
-    shelf: 'toRead',
+    shelf: defaultShelfStore.getState().shelf,
     finish: { finishedAt: today, rating: null },
   });
   const shelf = t(`common.shelves.${choice.shelf}`);
@@ -26,6 +27,7 @@ export function useAddBook(onSave: () => void) {
     const result = await library.addBook(book, choice);
     onSave();
     if (result.isDuplicate) return navigation.navigate('Book', result);
+    defaultShelfStore.setState({ shelf: choice.shelf });
     playSuccessHaptic();
     showToast(t('library.add.added', { shelf }));
     if (!isAddingAnother) navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });

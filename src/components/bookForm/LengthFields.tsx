@@ -2,6 +2,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BOOK_FORMATS, type BookFormat } from '@/domain/books/book';
+import { AppText } from '../ui/AppText';
 import { FormField } from '../ui/FormField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import type { LengthFormValues } from './bookFormSchema';
@@ -45,6 +46,9 @@ export function LengthFields({ isPageCountHidden }: { isPageCountHidden?: boolea
               containerStyle={styles.cell}
             />
           ))}
+          <AppText variant="caption" color="mutedText" style={styles.hint}>
+            {t('library.form.durationHint')}
+          </AppText>
         </View>
       )}
       {format !== 'audio' && !isPageCountHidden && (
@@ -60,6 +64,7 @@ export function LengthFields({ isPageCountHidden }: { isPageCountHidden?: boolea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8 },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 5 },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+  hint: { width: '100%', paddingHorizontal: 4 },
 });

@@ -11,8 +11,9 @@ import { formatDate, joinDetails } from '@/i18n/format';
 import { formatEditionLength } from '@/i18n/readLabels';
 import { GUTTER } from '@/theme/metrics';
 import { BOOK_ROW_HEIGHT, BookRow } from '../books/BookRow';
+import { ShelfBadge } from '../books/ShelfBadge';
 import { SHELF_BOARD_HEIGHT, ShelfBoard } from '../books/ShelfBoard';
-import { Chip } from '../ui/Chip';
+import { listKeyboardProps } from '../ui/listKeyboardProps';
 import { SpineButton } from './SpineButton';
 
 const SPINE_ROW_GAP = 20;
@@ -20,8 +21,6 @@ const SPINE_ROW_HEIGHT = MAX_SPINE_HEIGHT + SHELF_BOARD_HEIGHT + SPINE_ROW_GAP;
 
 interface CollectionProps {
   books: Book[];
-  /** Identifies the filter and order of `books`. The list returns to its top when it changes. */
-  dataKey: string;
   onEndReached(): void;
 }
 
@@ -30,8 +29,7 @@ function useListProps() {
   return {
     recycleItems: true,
     onEndReachedThreshold: 1,
-    keyboardDismissMode: 'on-drag',
-    keyboardShouldPersistTaps: 'handled',
+    ...listKeyboardProps,
     contentContainerStyle: { paddingBottom: Math.max(insets.bottom, GUTTER) },
   } as const;
 }
@@ -85,7 +83,7 @@ const LibraryBookRow = memo(function LibraryBookRow({
         book={book}
         rating={book.displayRating}
         details={details}
-        accessory={isShelfShown && <Chip label={t(`common.shelves.${book.shelf}`)} />}
+        accessory={isShelfShown && <ShelfBadge shelf={book.shelf} />}
         onPress={() => navigation.navigate('Book', { bookId: book.id })}
       />
     </View>

@@ -41,12 +41,17 @@ export function CurrentBookCard({ book }: { book: Book }) {
         onPress={() => navigation.navigate('Book', { bookId })}
         style={styles.book}
       >
-        <BookCover book={book} width={44} />
+        <BookCover book={book} width={42} />
         <View style={styles.texts}>
-          <AppText variant="strong" numberOfLines={1}>
+          <AppText variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
-          <AppText variant="caption" color="mutedText" style={styles.details}>
+          <AppText
+            variant="caption"
+            color="mutedText"
+            maxFontSizeMultiplier={1.5}
+            style={styles.details}
+          >
             {details}
           </AppText>
           {progress?.read.length ? (

@@ -58,6 +58,7 @@ export function FilterSheet({ initialFilter, onChange }: FilterSheetProps) {
             label={option.label}
             isSelected={isOptionSelected(filter, option)}
             onPress={() => selectOption(option)}
+            style={styles.option}
           />
         ))}
       </View>
@@ -93,5 +94,6 @@ export function FilterSheet({ initialFilter, onChange }: FilterSheetProps) {
 
 const styles = StyleSheet.create({
   search: { marginVertical: 6 },
+  option: { paddingVertical: 4 },
   options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

@@ -6,6 +6,7 @@ import type { Book, Shelf } from '@/domain/books/book';
 import { getSpineWidth, MAX_SPINE_HEIGHT } from '@/domain/books/spineLayout';
 import { SPINE_GAP } from '@/domain/books/spineRows';
 import { useBookListQuery } from '@/hooks/queries/libraryQueries';
+import { defaultShelfStore } from '@/stores/defaultShelf';
 import { GUTTER } from '@/theme/metrics';
 import { ShelfBoard } from '../books/ShelfBoard';
 import { BackgroundPlate } from '../pro/BackgroundPlate';
@@ -71,7 +72,10 @@ export function ShelfSection({ shelf, bookCount }: { shelf: Shelf; bookCount: nu
         <SpineStrip shelf={shelf} />
       ) : (
         <Touchable
-          onPress={() => navigation.navigate('AddBook')}
+          onPress={() => {
+            defaultShelfStore.setState({ shelf });
+            navigation.navigate('AddBook');
+          }}
           style={[styles.gutters, styles.emptyShelf]}
         >
           <SpineOutline height={84} />
@@ -88,7 +92,8 @@ export function ShelfSection({ shelf, bookCount }: { shelf: Shelf; bookCount: nu
 }
 
 const styles = StyleSheet.create({
-  gutters: { paddingHorizontal: GUTTER },
+  // LegendList's browser build ignores paddingHorizontal.
+  gutters: { paddingLeft: GUTTER, paddingRight: GUTTER },
   strip: { height: MAX_SPINE_HEIGHT },
   emptyShelf: { flexDirection: 'row', alignItems: 'flex-end', gap: 12, paddingTop: 8 },
   hint: { flexShrink: 1, alignSelf: 'center' },

@@ -9,6 +9,8 @@ import { books } from '../schema/books';
 import { deleteBookTags, insertBookTags } from './tagRepository';
 
 const LEADING_ARTICLE_PATTERN = /^(the|an|a) /;
+/** Numbers are padded to this length, so that volume 2 sorts before volume 10. */
+const SORTED_DIGIT_COUNT = 6;
 /** Sorts after every author name. */
 const NO_AUTHOR_SORT_KEY = '\u{10fffd}';
 
@@ -30,7 +32,9 @@ function deriveKeys(book: Pick<BookRecord, 'title' | 'authors'>) {
   return {
     matchKey: toMatchKey(book),
     searchKey: `${titleKey} ${toSearchKey(book.authors.join(' '))}`,
-    titleSortKey: titleKey.replace(LEADING_ARTICLE_PATTERN, ''),
+    titleSortKey: titleKey
+      .replace(LEADING_ARTICLE_PATTERN, '')
+      .replace(/\d+/g, (digits) => digits.padStart(SORTED_DIGIT_COUNT, '0')),
     authorSortKey: firstAuthor
       ? toSearchKey(`${getSurname(firstAuthor)} ${firstAuthor}`)
       : NO_AUTHOR_SORT_KEY,

@@ -3,7 +3,7 @@ import type { BookRecord } from './book';
 import { getSurname, hashText } from './textKeys';
 import { splitTitle } from './titleParts';
 
-export const MAX_SPINE_HEIGHT = 136;
+export const MAX_SPINE_HEIGHT = 132;
 const MIN_SPINE_HEIGHT = 112;
 /** Length kept free of text at each end of the spine, for the ornament. */
 export const SPINE_END_MARGIN = 16;

@@ -42,7 +42,7 @@ export function usePagedLocalQuery<Item>(
 
   return {
     data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
-    /** Changes when `data` switches to the rows of another `key`. Pass it as a list's `dataKey`. */
+    /** Identifies the `key` that `data` belongs to. As a list's React key, it resets the scroll. */
     dataKey: data?.pages[0]?.dataKey ?? '',
     error,
     refetch,

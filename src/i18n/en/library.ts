@@ -86,6 +86,7 @@ export const library = {
     numberedAuthor: 'Author {{position, number}}',
     addAuthor: 'Add another author',
     pageCount: 'Pages',
+    durationHint: 'The audiobook’s full length, if you know it.',
     isbn: 'ISBN',
     year: 'Year',
     titleRequired: 'Enter the book’s title.',

@@ -1,0 +1,333 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { AppError } from '@/domain/appError';
+import { BOOK_SORTS } from '@/domain/books/bookFilter';
+import { createFakeDevice } from '../../../dev/fakes/device';
+import { createMemoryState } from '../../../dev/fakes/state';
+import { createLibraryBuilder } from '../../../dev/sample/libraryBuilder';
+import { findInvariantViolations } from '../../support/invariants';
+import { createTestApp } from '../../support/testApp';
+
+const MIDDLEMARCH_ISBN = '9780451529176';
+const UNKNOWN_ISBN = '9780000000002';
+
+const createNewBook = (fields) => ({
+  title: 'Middlemarch',
+  authors: ['George Eliot'],
+  isbn13: null,
+  year: null,
+  format: 'print',
+  pageCount: 880,
+  audioMinutes: null,
+  source: 'manual',
+  ...fields,
+});
+const addBook = (
+  app,
+  fields = {},
+  shelf = 'toRead',
+  finish = { finishedAt: '2026-06-01', rating: 7 },
+) => app.services.library.addBook(createNewBook(fields), { shelf, finish });
+
+describe('listing books', () => {
+  let library;
+  const listTitles = async (filter, sort = 'title') =>
+    (await library.listBooks(filter, sort, { offset: 0, limit: 50 })).map((book) => book.title);
+
+  beforeAll(async () => {
+    const { addBook, addRead, records } = createLibraryBuilder();
+    const eyre = addBook({
+      title: 'Jane Eyre',
+      authors: ['Charlotte Brontë'],
+      shelf: 'finished',
+      tags: ['Classics'],
+    });
+    addRead(eyre, { status: 'finished', finishedAt: '2020-01-05', rating: 10 });
+    addRead(eyre, { status: 'finished', finishedAt: '2025-03-01', rating: 8 });
+    const emma = addBook({
+      title: 'Emma',
+      authors: ['Jane Austen'],
+      shelf: 'reading',
+      format: 'audio',
+      tags: ['classics'],
+    });
+    addRead(emma, { status: 'finished', rating: 9 });
+    addRead(emma, { status: 'active' });
+    const snowman = addBook({
+      title: 'The Snowman',
+      authors: ['Jo Nesbø'],
+      shelf: 'finished',
+      format: 'ebook',
+    });
+    addRead(snowman, { status: 'finished', finishedAt: '2026-02-01', rating: 5 });
+    addRead(
+      addBook({ title: 'Les Misérables', authors: ['Victor Hugo'], isbn13: '9780451525260' }),
+      { status: 'abandoned' },
+    );
+    addRead(addBook({ title: '吾輩は猫である', authors: ['夏目漱石'], shelf: 'reading' }), {
+      status: 'active',
+    });
+    addBook({ title: 'A Man’s 100% Guide' });
+    const app = await createTestApp();
+    await app.seedLibrary(records);
+    library = app.services.library;
+  });
+
+  it.each([
+    ['BRONTE', ['Jane Eyre']],
+    ['miserables', ['Les Misérables']],
+    ['Émma', ['Emma']],
+    ['nesbo', ['The Snowman']],
+    ['austen  emm', ['Emma']],
+    ["man's", ['A Man’s 100% Guide']],
+    ['猫', ['吾輩は猫である']],
+    ['0-451-52526-4', ['Les Misérables']],
+    ['_', []],
+    ["'; drop table books; --", []],
+  ])('searches for %s', async (text, expectedTitles) => {
+    expect(await listTitles({ text })).toEqual(expectedTitles);
+    expect(await library.countBooks({ text })).toBe(expectedTitles.length);
+  });
+
+  it('ranks a title before an author, and a word prefix before an infix', async () => {
+    expect(await listTitles({ text: 'jane' }, 'relevance')).toEqual(['Jane Eyre', 'Emma']);
+    expect((await listTitles({ text: 'ne' }, 'relevance'))[0]).toBe('The Snowman');
+    expect((await listTitles({ text: 'e' }, 'relevance')).slice(0, 2)).toEqual([
+      'Emma',
+      'Jane Eyre',
+    ]);
+  });
+
+  it.each([
+    [
+      'recent',
+      [
+        'A Man’s 100% Guide',
+        '吾輩は猫である',
+        'Les Misérables',
+        'The Snowman',
+        'Emma',
+        'Jane Eyre',
+      ],
+    ],
+    [
+      'title',
+      [
+        'Emma',
+        'Jane Eyre',
+        'Les Misérables',
+        'A Man’s 100% Guide',
+        'The Snowman',
+        '吾輩は猫である',
+      ],
+    ],
+    [
+      'author',
+      [
+        'Emma',
+        'Jane Eyre',
+        'Les Misérables',
+        'The Snowman',
+        '吾輩は猫である',
+        'A Man’s 100% Guide',
+      ],
+    ],
+    [
+      'rating',
+      [
+        'Emma',
+        'Jane Eyre',
+        'The Snowman',
+        'A Man’s 100% Guide',
+        '吾輩は猫である',
+        'Les Misérables',
+      ],
+    ],
+    [
+      'finishDate',
+      [
+        'The Snowman',
+        'Jane Eyre',
+        'Emma',
+        'A Man’s 100% Guide',
+        '吾輩は猫である',
+        'Les Misérables',
+      ],
+    ],
+  ])('sorts by %s', async (sort, expectedTitles) => {
+    expect(await listTitles({}, sort)).toEqual(expectedTitles);
+  });
+
+  it.each([
+    [{ shelf: 'finished' }, ['Jane Eyre', 'The Snowman']],
+    [{ tag: 'CLASSICS' }, ['Emma', 'Jane Eyre']],
+    [{ format: 'audio' }, ['Emma']],
+    [{ rating: 8 }, ['Emma', 'Jane Eyre']],
+    [{ rating: 10 }, []],
+    [{ rating: 'unrated', shelf: 'toRead' }, ['Les Misérables', 'A Man’s 100% Guide']],
+    [{ isReread: true }, ['Emma', 'Jane Eyre']],
+    [{ hasAbandonedRead: true }, ['Les Misérables']],
+    [{ tag: 'classics', shelf: 'finished', text: 'jane' }, ['Jane Eyre']],
+  ])('filters by %j', async (filter, expectedTitles) => {
+    expect(await listTitles(filter)).toEqual(expectedTitles);
+    expect(await library.countBooks(filter)).toBe(expectedTitles.length);
+  });
+
+  it('counts the shelves and finds the latest book on Reading', async () => {
+    expect(await library.getOverview()).toMatchObject({
+      shelfCounts: { toRead: 2, reading: 2, finished: 2 },
+      currentBook: { title: '吾輩は猫である' },
+    });
+  });
+
+  it('returns each book once across pages when all sort keys are equal', async () => {
+    const app = await createTestApp();
+    const builder = createLibraryBuilder();
+    for (let index = 0; index < 25; index++) builder.addBook({ title: 'Same', createdAt: 1 });
+    await app.seedLibrary(builder.records);
+    for (const sort of BOOK_SORTS) {
+      const pages = await Promise.all(
+        [0, 10, 20].map((offset) =>
+          app.services.library.listBooks({}, sort, { offset, limit: 10 }),
+        ),
+      );
+      expect(pages.flat().map((book) => book.id)).toEqual(
+        builder.records.books.map((book) => book.id),
+      );
+    }
+  });
+
+  it('sorts numbers in titles by value', async () => {
+    const app = await createTestApp();
+    for (const volume of [10, 2, 1]) await addBook(app, { title: `Saga, Vol. ${volume}` });
+    const books = await app.services.library.listBooks({}, 'title', { offset: 0, limit: 3 });
+    expect(books.map((book) => book.title)).toEqual([
+      'Saga, Vol. 1',
+      'Saga, Vol. 2',
+      'Saga, Vol. 10',
+    ]);
+  });
+});
+
+describe('adding a book', () => {
+  it('creates the read that each shelf needs', async () => {
+    const app = await createTestApp();
+    await addBook(app, { title: 'A' }, 'toRead');
+    await addBook(app, { title: 'B', format: 'audio', audioMinutes: 630 }, 'reading');
+    await addBook(app, { title: 'C' }, 'finished');
+    await addBook(app, { title: 'D' }, 'finished', { finishedAt: null, rating: null });
+    expect(
+      await app.runSql(`select title, status, started_at, finished_at, read_earlier, reads.rating, length
+        from books left join reads on book_id = books.id order by title`),
+    ).toEqual([
+      ['A', null, null, null, null, null, null],
+      ['B', 'active', '2026-06-15', null, 0, null, 630],
+      ['C', 'finished', null, '2026-06-01', 0, 7, 880],
+      ['D', 'finished', null, null, 1, null, 880],
+    ]);
+    expect(await findInvariantViolations(app.runSql)).toEqual([]);
+  });
+
+  it('returns the owned copy, by ISBN or by title and author, and changes nothing', async () => {
+    const app = await createTestApp();
+    const { bookId } = await addBook(app, { isbn13: MIDDLEMARCH_ISBN });
+    for (const fields of [
+      { title: 'Another Title', isbn13: MIDDLEMARCH_ISBN },
+      { title: 'MIDDLEMARCH (Penguin Classics)', authors: ['Eliot, George'], isbn13: UNKNOWN_ISBN },
+    ]) {
+      expect(await addBook(app, fields, 'reading')).toEqual({ bookId, isDuplicate: true });
+    }
+    expect(await app.runSql('select shelf, (select count(*) from reads) from books')).toEqual([
+      ['toRead', 0],
+    ]);
+    expect((await addBook(app, { authors: ['Rebecca Mead'] })).isDuplicate).toBe(false);
+  });
+
+  it('treats different volumes of a series as different books', async () => {
+    const app = await createTestApp();
+    const outcomes = [];
+    for (const title of [
+      'Berserk (Berserk, #1)',
+      'Berserk',
+      'Berserk (Berserk, #2)',
+      'Berserk (Berserk Book 2)',
+      'Berserk',
+    ]) {
+      outcomes.push((await addBook(app, { title })).isDuplicate);
+    }
+    expect(outcomes).toEqual([false, true, false, true, false]);
+  });
+
+  it('stores one book when it is added twice at once', async () => {
+    const app = await createTestApp();
+    const results = await Promise.all([addBook(app), addBook(app)]);
+    expect(results.map((result) => result.isDuplicate)).toEqual([false, true]);
+  });
+});
+
+describe('looking up an ISBN', () => {
+  it('finds a catalogue book, and then the owned copy of another edition', async () => {
+    const app = await createTestApp();
+    const { library } = app.services;
+    expect(await library.lookUpIsbn(MIDDLEMARCH_ISBN)).toMatchObject({
+      status: 'found',
+      book: { title: 'Middlemarch' },
+    });
+    expect(await library.lookUpIsbn(UNKNOWN_ISBN)).toEqual({ status: 'unavailable' });
+    const { bookId } = await addBook(app);
+    expect(await library.lookUpIsbn(MIDDLEMARCH_ISBN)).toMatchObject({
+      status: 'owned',
+      book: { id: bookId },
+    });
+  });
+
+  it.each(['offline', 'rateLimited'])(
+    'finds only owned ISBNs when the network is %s',
+    async (mode) => {
+      const app = await createTestApp();
+      await addBook(app, { isbn13: UNKNOWN_ISBN });
+      app.device.network.state.setState({ mode });
+      expect((await app.services.library.lookUpIsbn(UNKNOWN_ISBN)).status).toBe('owned');
+      expect((await app.services.library.lookUpIsbn(MIDDLEMARCH_ISBN)).status).toBe('unavailable');
+    },
+  );
+});
+
+describe('covers', () => {
+  const COVER = { bytes: Uint8Array.of(1, 2, 3), extension: 'png' };
+  const SWATCHES = { dominant: '#264f7c', others: [] };
+
+  async function addBookWithCover(fetchCover, getSwatches = async () => SWATCHES) {
+    const { api } = createFakeDevice({ createState: createMemoryState, getRealTime: () => 0 });
+    const app = await createTestApp({ api: { ...api, fetchCover }, coverPalette: { getSwatches } });
+    const { bookId } = await addBook(app, { coverUrl: '/covers/1' });
+    return { ...app, bookId, getBook: () => app.services.books.getBook(bookId) };
+  }
+
+  it('stores the cover and takes the spine colour from it', async () => {
+    const app = await addBookWithCover(async () => COVER);
+    await expect.poll(app.getBook).toMatchObject({ isLookupPending: false, spineColor: '#26507d' });
+    expect(await app.device.files.readBytes((await app.getBook()).coverPath)).toEqual(COVER.bytes);
+  });
+
+  it.each([
+    ['fails', () => Promise.reject(new AppError('offline')), undefined],
+    ['hangs', () => new Promise(() => undefined), undefined],
+    ['is not an image', async () => COVER, () => Promise.reject(new Error('Decoding failed'))],
+  ])('adds the book as pending when the download %s', async (_name, fetchCover, getSwatches) => {
+    const app = await addBookWithCover(fetchCover, getSwatches);
+    expect(await app.getBook()).toMatchObject({
+      isLookupPending: true,
+      coverUrl: '/covers/1',
+      coverPath: null,
+    });
+    await expect.poll(() => app.device.files.listFiles('media')).toEqual([]);
+  });
+
+  it('discards a download for a book that has a cover by then', async () => {
+    const app = await addBookWithCover(async () => COVER);
+    await app.services.covers.downloadCover(app.bookId, '/covers/1');
+    await expect
+      .poll(() => app.device.files.listFiles('media'))
+      .toEqual([(await app.getBook()).coverPath]);
+  });
+});
