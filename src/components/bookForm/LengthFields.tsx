@@ -10,8 +10,13 @@ import type { LengthFormValues } from './bookFormSchema';
 const PAGE_FIELDS = ['pageCount'] as const;
 const DURATION_FIELDS = ['hours', 'minutes'] as const;
 
+interface LengthFieldsProps {
+  isFormatHidden?: boolean;
+  isPageCountHidden?: boolean;
+}
+
 /** The format, and the length in that format's unit. Needs a `FormProvider`. */
-export function LengthFields({ isPageCountHidden }: { isPageCountHidden?: boolean }) {
+export function LengthFields({ isFormatHidden, isPageCountHidden }: LengthFieldsProps) {
   const { t } = useTranslation();
   const { control, resetField, trigger } = useFormContext<LengthFormValues>();
   const { field } = useController({ control, name: 'format' });
@@ -27,13 +32,15 @@ export function LengthFields({ isPageCountHidden }: { isPageCountHidden?: boolea
 
   return (
     <>
-      <SegmentedControl
-        label={t('common.format')}
-        options={BOOK_FORMATS}
-        value={format}
-        getOptionLabel={(option) => t(`common.formats.${option}`)}
-        onChange={changeFormat}
-      />
+      {!isFormatHidden && (
+        <SegmentedControl
+          label={t('common.format')}
+          options={BOOK_FORMATS}
+          value={format}
+          getOptionLabel={(option) => t(`common.formats.${option}`)}
+          onChange={changeFormat}
+        />
+      )}
       {format === 'audio' && (
         <View style={styles.row}>
           {DURATION_FIELDS.map((name) => (

@@ -55,18 +55,19 @@ export function ShelfSection({ shelf, bookCount }: { shelf: Shelf; bookCount: nu
   const name = t(`common.shelves.${shelf}`);
   return (
     <View role="group" aria-label={name}>
-      <View style={styles.gutters}>
+      <View style={[styles.gutters, styles.heading]}>
         <BackgroundPlate>
-          <SectionHeader title={name} count={bookCount}>
-            {bookCount > 0 && (
-              <TextButton
-                label={t('common.seeAll')}
-                aria-label={t('library.seeAllOnShelf', { shelf: name })}
-                onPress={() => navigation.navigate('Shelf', { shelf })}
-              />
-            )}
-          </SectionHeader>
+          <SectionHeader title={name} count={bookCount} />
         </BackgroundPlate>
+        {bookCount > 0 && (
+          <BackgroundPlate>
+            <TextButton
+              label={t('common.seeAll')}
+              aria-label={t('library.seeAllOnShelf', { shelf: name })}
+              onPress={() => navigation.navigate('Shelf', { shelf })}
+            />
+          </BackgroundPlate>
+        )}
       </View>
       {bookCount > 0 ? (
         <SpineStrip shelf={shelf} />
@@ -94,6 +95,12 @@ export function ShelfSection({ shelf, bookCount }: { shelf: Shelf; bookCount: nu
 const styles = StyleSheet.create({
   // LegendList's browser build ignores paddingHorizontal.
   gutters: { paddingLeft: GUTTER, paddingRight: GUTTER },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   strip: { height: MAX_SPINE_HEIGHT },
   emptyShelf: { flexDirection: 'row', alignItems: 'flex-end', gap: 12, paddingTop: 8 },
   hint: { flexShrink: 1, alignSelf: 'center' },
