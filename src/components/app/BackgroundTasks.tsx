@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useServices } from '@/contexts/services';
 import { useAutomaticBackup } from '@/hooks/useAutomaticBackup';
 import { useCoverLookups } from '@/hooks/useCoverLookups';
+import { useDeletedMediaPurge } from '@/hooks/useDeletedMediaPurge';
 import { useSubscriptionSync } from '@/hooks/useSubscriptionSync';
 
 /** Runs the work that belongs to no screen. */
@@ -9,6 +10,7 @@ export function BackgroundTasks() {
   const { analytics } = useServices();
   useAutomaticBackup();
   useCoverLookups();
+  useDeletedMediaPurge();
   useSubscriptionSync();
   useEffect(() => analytics.trackEvent({ name: 'appOpened' }), [analytics]);
   return null;

@@ -13,7 +13,7 @@ interface Confirmation {
   isDestructive?: boolean;
 }
 
-function ConfirmationSheet({
+export function ConfirmationSheet({
   title,
   message,
   confirmLabel,

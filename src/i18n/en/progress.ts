@@ -30,6 +30,7 @@ export const progress = {
   },
   correctPageCount: 'Correct the page count',
   correctAudioLength: 'Correct the length',
+  lengthHint: 'Editions differ. Enter the length of the one you’re reading.',
   minutesRead_zero: 'Under a minute read',
   minutesRead_one: '{{count, number}} minute read',
   minutesRead_other: '{{count, number}} minutes read',
