@@ -90,7 +90,7 @@ export function LibraryScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 0, paddingHorizontal: 0 },
+  content: { gap: 2, paddingHorizontal: 0 },
   gutters: { paddingHorizontal: GUTTER },
   notes: { marginTop: 18 },
 });

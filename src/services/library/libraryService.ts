@@ -18,11 +18,11 @@ import { type BookIdentity, findOwnedBook } from '@/domain/books/findOwnedBook';
 import { toLocalDate } from '@/domain/localDate';
 import type { PageRange } from '@/domain/pageRange';
 import { createInitialRead, type FinishDetails } from '@/domain/reads/createInitialRead';
-import type { CoverService } from '../covers/coverService';
+import type { CoverService, StoredCover } from '../covers/coverService';
 import type { Dependencies } from '../serviceContext';
 
 /** How long adding waits for the cover, so that the new spine appears in its final colour. */
-const COVER_WAIT_TIMEOUT_MS = 800;
+const COVER_TIMEOUT_MS = 1_000;
 
 export interface NewBook
   extends
@@ -52,16 +52,20 @@ export function createLibraryService({
   covers,
   createId,
   database,
-}: Dependencies<'analytics' | 'api' | 'clock' | 'createId' | 'database'> & {
+  media,
+}: Dependencies<'analytics' | 'api' | 'clock' | 'createId' | 'database' | 'media'> & {
   covers: CoverService;
 }) {
-  /** Never rejects: after a failure the book stays pending, and the look-up worker retries it. */
-  function waitForCover(bookId: string, coverUrl: string): Promise<void> {
-    return new Promise((resolve) => {
-      setTimeout(resolve, COVER_WAIT_TIMEOUT_MS);
-      covers.downloadCover(bookId, coverUrl).then(resolve, () => resolve());
-    });
+  /** Returns the stored cover, or null if its download fails or exceeds `COVER_TIMEOUT_MS`. */
+  async function tryStoringCover(coverUrl: string): Promise<StoredCover | null> {
+    const download = covers.storeServerCover(coverUrl).catch(() => null);
+    const timeout = new Promise<null>((resolve) => setTimeout(resolve, COVER_TIMEOUT_MS, null));
+    const cover = await Promise.race([download, timeout]);
+    if (!cover) void download.then(deleteCover);
+    return cover;
   }
+
+  const deleteCover = (cover: StoredCover | null) => media.deleteFiles([cover?.coverPath ?? null]);
 
   return {
     getOverview: () =>
@@ -96,33 +100,37 @@ export function createLibraryService({
       }
     },
 
-    /** Adds `newBook`, or changes nothing and returns the library's copy if it is already owned. */
+    /**
+     * Adds `newBook`, or changes nothing and returns the library's copy if it is already owned. A
+     * book whose cover is not stored in time is left pending for the look-up worker.
+     */
     async addBook(newBook: NewBook, { shelf, finish }: ShelfChoice) {
-      const createdAt = clock.now();
+      const cover = newBook.coverUrl ? await tryStoringCover(newBook.coverUrl) : null;
       const book = createBookRecord({
-        isLookupPending: Boolean(newBook.coverUrl),
+        isLookupPending: Boolean(newBook.coverUrl) && !cover,
         ...newBook,
+        ...cover,
         id: createId(),
         shelf,
-        createdAt,
+        createdAt: clock.now(),
       });
-      const read = createInitialRead(
-        book,
-        { id: createId(), today: toLocalDate(createdAt) },
-        finish,
-      );
-      const ownedBook = await database.write(async (executor) => {
-        const [match] = await findOwnedBooks(executor, [book]);
-        if (match) return match;
-        await insertBooks(executor, [book]);
-        await insertReads(executor, read ? [read] : []);
-        return null;
-      });
-      if (ownedBook) return { bookId: ownedBook.id, isDuplicate: true };
-
-      analytics.trackEvent({ name: 'bookAdded', source: book.source });
-      if (book.coverUrl) await waitForCover(book.id, book.coverUrl);
-      return { bookId: book.id, isDuplicate: false };
+      let isInserted = false;
+      try {
+        const bookId = await database.write(async (executor) => {
+          const [ownedBook] = await findOwnedBooks(executor, [book]);
+          if (ownedBook) return ownedBook.id;
+          const today = toLocalDate(book.createdAt);
+          const read = createInitialRead(book, { id: createId(), today }, finish);
+          await insertBooks(executor, [book]);
+          await insertReads(executor, read ? [read] : []);
+          return book.id;
+        });
+        isInserted = bookId === book.id;
+        if (isInserted) analytics.trackEvent({ name: 'bookAdded', source: book.source });
+        return { bookId, isDuplicate: !isInserted };
+      } finally {
+        if (!isInserted) await deleteCover(cover);
+      }
     },
   };
 }

@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { AppError } from '@/domain/appError';
 import { BOOK_SORTS } from '@/domain/books/bookFilter';
 import { createFakeDevice } from '../../../dev/fakes/device';
@@ -294,40 +294,51 @@ describe('looking up an ISBN', () => {
 
 describe('covers', () => {
   const COVER = { bytes: Uint8Array.of(1, 2, 3), extension: 'png' };
-  const SWATCHES = { dominant: '#264f7c', others: [] };
+  const STORED_STATE = { isLookupPending: false, spineColor: '#26507d' };
+  const PENDING_STATE = { isLookupPending: true, coverUrl: '/covers/1', coverPath: null };
+  let app, fetchCover, getSwatches;
+  const listMedia = () => app.device.files.listFiles('media');
+  const addBookWithCover = async () =>
+    app.services.books.getBook((await addBook(app, { coverUrl: '/covers/1' })).bookId);
 
-  async function addBookWithCover(fetchCover, getSwatches = async () => SWATCHES) {
+  beforeEach(async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    fetchCover = vi.fn(async () => COVER);
+    getSwatches = vi.fn(async () => ({ dominant: '#264f7c', others: [] }));
     const { api } = createFakeDevice({ createState: createMemoryState, getRealTime: () => 0 });
-    const app = await createTestApp({ api: { ...api, fetchCover }, coverPalette: { getSwatches } });
-    const { bookId } = await addBook(app, { coverUrl: '/covers/1' });
-    return { ...app, bookId, getBook: () => app.services.books.getBook(bookId) };
-  }
+    app = await createTestApp({ api: { ...api, fetchCover }, coverPalette: { getSwatches } });
+  });
+  afterEach(() => vi.useRealTimers());
 
-  it('stores the cover and takes the spine colour from it', async () => {
-    const app = await addBookWithCover(async () => COVER);
-    await expect.poll(app.getBook).toMatchObject({ isLookupPending: false, spineColor: '#26507d' });
-    expect(await app.device.files.readBytes((await app.getBook()).coverPath)).toEqual(COVER.bytes);
+  it('stores the cover, takes the spine colour from it and keeps no file for a duplicate', async () => {
+    const book = await addBookWithCover();
+    expect(book).toMatchObject(STORED_STATE);
+    expect(await app.device.files.readBytes(book.coverPath)).toEqual(COVER.bytes);
+    await addBookWithCover();
+    expect(await listMedia()).toEqual([book.coverPath]);
   });
 
-  it.each([
-    ['fails', () => Promise.reject(new AppError('offline')), undefined],
-    ['hangs', () => new Promise(() => undefined), undefined],
-    ['is not an image', async () => COVER, () => Promise.reject(new Error('Decoding failed'))],
-  ])('adds the book as pending when the download %s', async (_name, fetchCover, getSwatches) => {
-    const app = await addBookWithCover(fetchCover, getSwatches);
-    expect(await app.getBook()).toMatchObject({
-      isLookupPending: true,
-      coverUrl: '/covers/1',
-      coverPath: null,
-    });
-    await expect.poll(() => app.device.files.listFiles('media')).toEqual([]);
+  it('leaves a failed download to the look-up worker', async () => {
+    fetchCover.mockRejectedValueOnce(new AppError('offline'));
+    const book = await addBookWithCover();
+    expect(book).toMatchObject(PENDING_STATE);
+    await app.services.imports.runLookups();
+    expect(await app.services.books.getBook(book.id)).toMatchObject(STORED_STATE);
   });
 
-  it('discards a download for a book that has a cover by then', async () => {
-    const app = await addBookWithCover(async () => COVER);
-    await app.services.covers.downloadCover(app.bookId, '/covers/1');
-    await expect
-      .poll(() => app.device.files.listFiles('media'))
-      .toEqual([(await app.getBook()).coverPath]);
+  it('keeps no file that cannot be decoded', async () => {
+    getSwatches.mockRejectedValueOnce(new Error('Decoding failed'));
+    expect(await addBookWithCover()).toMatchObject(PENDING_STATE);
+    expect(await listMedia()).toEqual([]);
+  });
+
+  it('does not wait for a slow download, and discards its late result', async () => {
+    fetchCover.mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 5_000, COVER)));
+    const addition = addBookWithCover();
+    await vi.advanceTimersByTimeAsync(1_000);
+    expect(await addition).toMatchObject(PENDING_STATE);
+    await vi.runAllTimersAsync();
+    expect(getSwatches).toHaveBeenCalledOnce();
+    expect(await listMedia()).toEqual([]);
   });
 });
