@@ -19,10 +19,11 @@ function groupEditionsByTitle(work: CatalogWork): TitleGroup[] {
   if (work.editions.every(({ title = work.title }) => title === work.title)) return [work];
   const getKey = (title: string) => createTitleToken(splitWords(title));
   const groups = new Map<string, TitleGroup>();
-  groups.set(getKey(work.title), { title: work.title, editions: [] });
+  const workKey = getKey(work.title);
+  groups.set(workKey, { title: work.title, editions: [] });
   for (const edition of work.editions) {
     const { title = work.title } = edition;
-    const key = getKey(title);
+    const key = title === work.title ? workKey : getKey(title);
     const group = groups.get(key) ?? { title, editions: [] };
     group.editions.push(edition);
     groups.set(key, group);

@@ -25,6 +25,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   '&': ' and ',
 };
 const REPLACED_LETTER_PATTERN = new RegExp(Object.keys(LETTER_REPLACEMENTS).join('|'), 'g');
+/** Text that folding changes only in case. */
+const PLAIN_TEXT_PATTERN = /^[\w .,:;'!?()-]*$/;
 const APOSTROPHE_PATTERN = /[`´‘’′\u02b9-\u02bf]/g;
 /**
  * Accents, Hebrew points, Arabic vowel marks and tatweel, the Devanagari nukta, soft hyphens and
@@ -47,6 +49,7 @@ const INITIALS_PATTERN = /(?<!\S)\p{Ll}(?: \p{Ll}){1,9}(?!\S)/gu;
 const SUBTITLE_PATTERN = /(?<=\S)(?:\s*[:;]\s|[：（]|\s[-–—/]\s|\s\(|,\sor,?\s).*/su;
 
 function foldText(text: string): string {
+  if (PLAIN_TEXT_PATTERN.test(text)) return text.toLowerCase();
   return text
     .replace(APOSTROPHE_PATTERN, "'")
     .normalize('NFKD')
@@ -73,6 +76,7 @@ export function getMainTitle(title: string): string {
 }
 
 function createKeyToken(marker: string, key: string): string {
+  if (key.length <= MAX_TOKEN_LENGTH) return marker + key;
   return marker + [...key].slice(0, MAX_TOKEN_LENGTH).join('');
 }
 
