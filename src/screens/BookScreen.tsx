@@ -11,6 +11,7 @@ import { BookMenuButton } from '@/components/bookDetail/BookMenuButton';
 import { BookRating } from '@/components/bookDetail/BookRating';
 import { BookTags } from '@/components/bookDetail/BookTags';
 import { DuplicateNotice } from '@/components/bookDetail/DuplicateNotice';
+import { BookNotesSection } from '@/components/notes/BookNotesSection';
 import { ProgressCard } from '@/components/progress/ProgressCard';
 import { ReadTimeline } from '@/components/reads/ReadTimeline';
 import { useShelfMoves } from '@/components/reads/useShelfMoves';
@@ -24,14 +25,13 @@ import type { ReadHistory } from '@/domain/reads/readHistory';
 import { useReadHistoryQuery } from '@/hooks/queries/readQueries';
 import { formatDate, joinDetails } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/routes';
-import type { UndoToken } from '@/services/reads/readService';
 
 const TITLE_REVEAL_OFFSET = 250;
 /** The action bar at the largest text size, with its margins. */
 const ACTION_BAR_CLEARANCE = 108;
 
 interface BookDetailProps {
-  history: ReadHistory & { undoToken: UndoToken | null };
+  history: ReadHistory;
   isDuplicate?: boolean;
 }
 
@@ -45,13 +45,7 @@ function BookDetail({ history, isDuplicate }: BookDetailProps) {
     <Screen
       title={book.title}
       titleRevealOffset={TITLE_REVEAL_OFFSET}
-      actions={
-        <BookMenuButton
-          book={book}
-          undoToken={history.undoToken}
-          onAbandon={() => runMove({ type: 'abandon' })}
-        />
-      }
+      actions={<BookMenuButton book={book} onAbandon={() => runMove({ type: 'abandon' })} />}
       footer={<BookActionBar history={history} onRead={moveToReading} />}
       isFooterFloating
       contentStyle={{ paddingBottom: insets.bottom + ACTION_BAR_CLEARANCE }}
@@ -70,6 +64,7 @@ function BookDetail({ history, isDuplicate }: BookDetailProps) {
       />
       {book.shelf === 'reading' && <ProgressCard bookId={book.id} />}
       <ReadTimeline history={history} />
+      <BookNotesSection bookId={book.id} />
       <AppText variant="caption" color="mutedText" isCentered selectable>
         {joinDetails(
           t('reads.book.added', { date: formatDate(toLocalDate(book.createdAt)) }),

@@ -5,6 +5,7 @@ import { useOpenSheet } from '@/contexts/sheets';
 import { useAppTheme } from '@/contexts/theme';
 import { findLatestRead, type ReadHistory } from '@/domain/reads/readHistory';
 import { radii, shadows } from '@/theme/metrics';
+import { NewNoteSheet } from '../notes/NewNoteSheet';
 import { ProgressLogSheet } from '../progress/ProgressLogSheet';
 import { PushButton } from '../ui/PushButton';
 import { RoundButton } from '../ui/RoundButton';
@@ -52,6 +53,12 @@ export function BookActionBar({ history, onRead }: BookActionBarProps) {
           onPress={() => openSheet(<ProgressLogSheet bookId={bookId} />)}
         />
       )}
+      <RoundButton
+        icon="create-outline"
+        label={t('reads.book.addNote')}
+        size={BUTTON_SIZE}
+        onPress={() => openSheet(<NewNoteSheet bookId={bookId} />)}
+      />
       <PushButton {...getMainAction()} style={styles.mainButton} />
     </View>
   );

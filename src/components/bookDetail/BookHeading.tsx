@@ -2,7 +2,7 @@ import { colord } from 'colord';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '@/contexts/theme';
 import { type Book, getBookLength } from '@/domain/books/book';
 import { clamp } from '@/domain/numbers';
@@ -13,7 +13,8 @@ import { BookCover } from '../books/BookCover';
 import { AppText } from '../ui/AppText';
 import { SkeletonBlock } from '../ui/SkeletonBlock';
 
-const GRADIENT_HEIGHT = 420;
+/** How far the gradient reaches past the cover. More would lower the contrast of the details. */
+const GRADIENT_EXTENSION = 130;
 /** Solid colour above the gradient, which fills the status bar and an overscroll. */
 const OVERSCROLL_HEIGHT = 800;
 const MAX_LARGE_TITLE_LENGTH = 70;
@@ -23,12 +24,14 @@ const useCoverWidth = () => Math.round(clamp(useSafeAreaFrame().height / 5, 112,
 /** Scrolls with the content. As the first child of the screen, it lies behind the others. */
 export function CoverGradient({ color }: { color: string }) {
   const { isDark } = useAppTheme();
+  const height =
+    OVERSCROLL_HEIGHT + useSafeAreaInsets().top + useCoverWidth() * 1.5 + GRADIENT_EXTENSION;
   const getTint = (alpha: number) => colord(color).alpha(alpha).toRgbString();
   return (
     <LinearGradient
       colors={[getTint(isDark ? 0.6 : 0.45), getTint(0)]}
-      locations={[OVERSCROLL_HEIGHT / (OVERSCROLL_HEIGHT + GRADIENT_HEIGHT), 1]}
-      style={styles.gradient}
+      locations={[OVERSCROLL_HEIGHT / height, 1]}
+      style={[styles.gradient, { height }]}
     />
   );
 }
@@ -81,7 +84,6 @@ const styles = StyleSheet.create({
     top: -OVERSCROLL_HEIGHT,
     left: 0,
     right: 0,
-    height: OVERSCROLL_HEIGHT + GRADIENT_HEIGHT,
     pointerEvents: 'none',
   },
   heading: { alignItems: 'center', gap: 2 },

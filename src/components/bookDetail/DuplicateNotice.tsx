@@ -4,11 +4,11 @@ import type { Book } from '@/domain/books/book';
 import { Notice } from '../ui/Notice';
 import { TextButton } from '../ui/TextButton';
 
-/** Explains why adding a book opened this one. It goes away when the book changes shelf. */
+/** Explains why adding a book opened this one. It goes away once the book is moved or read. */
 export function DuplicateNotice({ book, onRead }: { book: Book; onRead(): void }) {
   const { t } = useTranslation();
-  const [shelf] = useState(book.shelf);
-  if (book.shelf !== shelf) return null;
+  const [{ shelf, lastActivityAt }] = useState(book);
+  if (book.shelf !== shelf || book.lastActivityAt !== lastActivityAt) return null;
   return (
     <Notice
       icon="library-outline"

@@ -99,7 +99,7 @@ export function TagSheet({ bookId }: { bookId: string }) {
 
 const styles = StyleSheet.create({
   chips: {
-    minHeight: MIN_TOUCH_SIZE * 2,
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',

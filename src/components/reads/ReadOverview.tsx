@@ -40,11 +40,13 @@ export function ReadOverview({ book, read }: { book: Book; read: ReadSummary }) 
       <Card style={styles.summary}>
         <BookCover book={book} width={68} />
         <View style={styles.texts}>
-          <AppText variant="section" numberOfLines={2}>
+          <AppText variant="section" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {book.title}
           </AppText>
-          <AppText color="mutedText">{formatReadDates(read)}</AppText>
-          <AppText color="mutedText">
+          <AppText variant="caption" color="mutedText">
+            {formatReadDates(read)}
+          </AppText>
+          <AppText variant="caption" color="mutedText">
             {joinDetails(t(`common.formats.${read.format}`), formatEditionLength(read))}
           </AppText>
           {read.rating !== null && <StarRow rating={read.rating} starSize={22} />}

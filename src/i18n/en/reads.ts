@@ -59,7 +59,7 @@ export const reads = {
     addNote: 'Add a note or quote',
     edit: 'Edit book',
     delete: 'Delete book',
-    abandonHint: 'Keeps this read and moves the book to To read',
+    abandonHint: 'Moves to To read and keeps this read',
     duplicateTitle: 'Already in your library',
     duplicateMessage: 'This book is on your {{shelf}} shelf.',
     earlierRating: 'Your earlier rating. Tap a star to rate this read.',
@@ -112,7 +112,7 @@ export const reads = {
     finishNewHint: 'With its own date and rating',
     moveBack: 'Just move it back',
     moveBackHint: 'Your reads stay as they are',
-    startHint: 'Your earlier reads keep their dates, ratings and sessions.',
+    startHint: 'Your earlier reads stay just as they are.',
   },
 
   finish: {
