@@ -3,11 +3,13 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { NewNoteSheet } from '@/components/notes/NewNoteSheet';
 import { SessionControls } from '@/components/sessions/SessionControls';
 import { SessionOverview } from '@/components/sessions/SessionOverview';
 import { QueryView } from '@/components/ui/QueryView';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
+import { useOpenSheet } from '@/contexts/sheets';
 import { useAppTheme } from '@/contexts/theme';
 import { useCurrentSessionQuery } from '@/hooks/queries/sessionQueries';
 import type { ScreenProps } from '@/navigation/routes';
@@ -17,6 +19,7 @@ const TITLE_REVEAL_OFFSET = 140;
 export function ActiveSessionScreen({ navigation }: ScreenProps<'ActiveSession'>) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const openSheet = useOpenSheet();
   const query = useCurrentSessionQuery();
   const current = query.data;
 
@@ -48,7 +51,7 @@ export function ActiveSessionScreen({ navigation }: ScreenProps<'ActiveSession'>
         <RoundButton
           icon="create-outline"
           label={t('sessions.active.addNote')}
-          onPress={() => navigation.navigate('NoteEditor', { bookId: book.id })}
+          onPress={() => openSheet(<NewNoteSheet bookId={book.id} />)}
         />
       }
       footer={<SessionControls session={session} />}

@@ -97,6 +97,7 @@
   margin: 0;
   color: #d3c8e8;
   overflow-wrap: anywhere;
+  text-wrap: balance;
 }
 .foreground-app button {
   width: 100%;
@@ -133,7 +134,7 @@
   min-width: 0;
   display: grid;
 }
-.status-texts > :is(strong, span) {
+.status-texts > strong {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -173,8 +174,8 @@
 }
 .notification .status-texts > span {
   max-height: 54px;
+  overflow: hidden;
   color: inherit;
-  white-space: normal;
 }
 
 .lock-screen {

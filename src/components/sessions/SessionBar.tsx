@@ -29,9 +29,8 @@ export function SessionBar({ session, book }: { session: Session; book: Book }) 
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const count = session.blockedAppCount;
-  const isPaused = session.state === 'paused';
   const details = joinDetails(
-    isPaused && t('sessions.active.paused'),
+    session.state === 'paused' && t('sessions.active.paused'),
     count > 0
       ? t('sessions.active.blockedApps', { count })
       : t('sessions.active.running', { count, time: formatTime(getUnlockAtMs(session)) }),
@@ -46,11 +45,7 @@ export function SessionBar({ session, book }: { session: Session; book: Book }) 
         onPress={() => navigation.navigate('ActiveSession', undefined, { pop: true })}
         style={styles.bar}
       >
-        <Icon
-          name={isPaused ? 'pause' : count > 0 ? 'shield-checkmark' : 'timer-outline'}
-          size={22}
-          color="onAccent"
-        />
+        <Icon name={count > 0 ? 'shield-checkmark' : 'timer-outline'} size={22} color="onAccent" />
         <View style={styles.texts}>
           <AppText {...TEXT_PROPS} variant="strong">
             {book.title}

@@ -52,7 +52,7 @@ export function SessionSetupForm({
           <AppText variant="section" numberOfLines={2} maxFontSizeMultiplier={1.6}>
             {book.title}
           </AppText>
-          <StartPositionText bookId={book.id} />
+          <StartPositionText bookId={book.id} color="mutedText" />
         </View>
       </Card>
       <SessionLengthPicker

@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { usePositionQuery } from '@/hooks/queries/progressQueries';
@@ -8,11 +9,8 @@ const NO_BREAK_SPACE = '\u00a0';
 
 export function StartPositionText({
   bookId,
-  isCentered,
-}: {
-  bookId: string;
-  isCentered?: boolean;
-}) {
+  ...textProps
+}: { bookId: string } & ComponentProps<typeof AppText>) {
   const { t } = useTranslation();
   const { data } = usePositionQuery(bookId);
 
@@ -24,9 +22,5 @@ export function StartPositionText({
       : t('sessions.fromPage', { page: data.position });
   }
 
-  return (
-    <AppText color="mutedText" isCentered={isCentered}>
-      {getLabel()}
-    </AppText>
-  );
+  return <AppText {...textProps}>{getLabel()}</AppText>;
 }

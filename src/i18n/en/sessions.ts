@@ -57,9 +57,9 @@ export const sessions = {
     running_zero: 'Ends at {{time}}',
     running_one: 'It unlocks at {{time}}',
     running_other: 'They unlock at {{time}}',
-    pausedUntil_zero: 'Unless you resume, the session ends at {{time}}',
-    pausedUntil_one: 'Unless you resume, the session ends and it unlocks at {{time}}',
-    pausedUntil_other: 'Unless you resume, the session ends and they unlock at {{time}}',
+    pausedUntil_zero: 'Ends at {{time}} unless you resume',
+    pausedUntil_one: 'Ends and unlocks it at {{time}} unless you resume',
+    pausedUntil_other: 'Ends and unlocks them at {{time}} unless you resume',
     return: 'Return to session',
   },
   failure: {

@@ -41,9 +41,9 @@ test.each([
   },
   {
     defect: 'no reconciliation',
-    expectedRule: /blocking matches the session|the widget shows|the notification is due/,
+    expectedRule: /blocking matches the session|an expired session has ended/,
     alterService(sessions) {
-      sessions.reconcileSession = async () => undefined;
+      sessions.reconcileSession = sessions.refreshStatus;
     },
   },
   {
