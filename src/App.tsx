@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
@@ -7,6 +8,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CrashView } from '@/components/app/CrashView';
 import { ConfettiHost } from '@/components/reads/ConfettiHost';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { PlatformComponentsContext, ServicesContext } from '@/contexts/services';
 import { AppThemeProvider, useAppTheme } from '@/contexts/theme';
@@ -25,7 +27,7 @@ interface AppProps {
 
 function AppContent({ dependencies }: AppProps) {
   const { colors, isDark } = useAppTheme();
-  const { launch, retryLaunch } = useLaunch(dependencies);
+  const { launch, retryLaunch, completeLaunch } = useLaunch(dependencies);
   useEffect(() => {
     if (launch.status !== 'pending') SplashScreen.hide();
   }, [launch.status]);
@@ -33,7 +35,18 @@ function AppContent({ dependencies }: AppProps) {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      {launch.status === 'failed' && <RecoveryScreen error={launch.error} onRetry={retryLaunch} />}
+      {launch.status === 'failed' && (
+        <NavigationContainer documentTitle={{ enabled: false }}>
+          <SheetHost>
+            <RecoveryScreen
+              device={dependencies}
+              error={launch.error}
+              onRetry={retryLaunch}
+              onRecovered={completeLaunch}
+            />
+          </SheetHost>
+        </NavigationContainer>
+      )}
       {launch.status === 'ready' && (
         <ServicesContext value={launch.services}>
           <QueryClientProvider client={launch.queryClient}>

@@ -1,4 +1,4 @@
-import { clear, del, entries, set } from 'idb-keyval';
+import { del, delMany, entries, keys, set } from 'idb-keyval';
 import { createStore } from 'zustand/vanilla';
 import type { PersistFile } from '../fakes/files';
 import type { CreateState } from '../fakes/state';
@@ -8,8 +8,9 @@ type EraseScope = 'phone' | 'everything';
 
 // An erase runs at the next page load, because the SQLite worker locks its files until then.
 const eraseScope = sessionStorage.getItem(PENDING_ERASE_KEY) as EraseScope | null;
+const isErased = (key: string) => eraseScope === 'everything' || !key.startsWith('account:');
 for (const key of eraseScope ? Object.keys(localStorage) : []) {
-  if (eraseScope === 'everything' || !key.startsWith('account:')) localStorage.removeItem(key);
+  if (isErased(key)) localStorage.removeItem(key);
 }
 
 /** Restarts as a fresh install. With scope 'phone', the store account and the cloud are kept. */
@@ -34,7 +35,8 @@ export async function loadStoredFiles(): Promise<[string, Blob][]> {
   if (eraseScope) {
     const root = await navigator.storage.getDirectory();
     for await (const name of root.keys()) await root.removeEntry(name, { recursive: true });
-    await clear();
+    const paths = await keys<string>();
+    await delMany(paths.filter(isErased));
     sessionStorage.removeItem(PENDING_ERASE_KEY);
   }
   return entries<string, Blob>();

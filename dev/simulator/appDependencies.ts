@@ -11,8 +11,10 @@ import type { AppDependencies } from '@/services/dependencies';
 import { BarcodeScanner } from '../browser/BarcodeScanner';
 import { browserCoverPalette } from '../browser/coverPalette';
 import { DatePicker } from '../browser/DatePicker';
+import { downloadFile } from '../browser/downloadFile';
 import { PhotoCamera } from '../browser/PhotoCamera';
 import { loadStoredFiles } from '../browser/storage';
+import { applyDatabaseFault } from './backup/databaseFault';
 import { device, openApp } from './device';
 
 const filesLoaded = loadStoredFiles().then((files) =>
@@ -21,6 +23,7 @@ const filesLoaded = loadStoredFiles().then((files) =>
 createNetwork().subscribe(({ isConnected }) =>
   device.network.state.setState({ isHostConnected: isConnected }),
 );
+device.sharing.state.subscribe(({ lastItem }) => lastItem && downloadFile(lastItem));
 
 const firstOpen = Promise.withResolvers<Database>();
 let latestDatabase: Database | undefined;
@@ -38,6 +41,7 @@ export const appDependencies: AppDependencies = {
   ...device,
   async openDatabase(fileName) {
     await filesLoaded;
+    applyDatabaseFault(fileName);
     const connection = await openSqliteConnection(fileName);
     latestDatabase = await createDatabase({
       queryRows(statement, params) {

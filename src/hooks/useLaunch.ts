@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
+import { AppError } from '@/domain/appError';
 import type { Services } from '@/services/createServices';
 import type { DeviceDependencies } from '@/services/dependencies';
 import { launchServices } from '@/services/launchServices';
@@ -8,9 +9,14 @@ import { usePreferences } from '@/stores/preferences';
 import { fontAssets } from '@/theme/fontAssets';
 import { createQueryClient } from './queries/createQueryClient';
 
+interface LaunchedApp {
+  services: Services;
+  queryClient: QueryClient;
+}
+
 type Launch =
   | { status: 'pending' }
-  | { status: 'ready'; services: Services; queryClient: QueryClient }
+  | ({ status: 'ready' } & LaunchedApp)
   | { status: 'failed'; error: unknown };
 
 async function launchApp(device: DeviceDependencies): Promise<Launch> {
@@ -28,5 +34,15 @@ async function launchApp(device: DeviceDependencies): Promise<Launch> {
 export function useLaunch(device: DeviceDependencies) {
   const [launch, setLaunch] = useState<Launch>({ status: 'pending' });
   useEffect(() => void launchApp(device).then(setLaunch), [device]);
-  return { launch, retryLaunch: () => launchApp(device).then(setLaunch) };
+  return {
+    launch,
+    /** @throws AppError `databaseStillUnavailable` */
+    async retryLaunch(): Promise<void> {
+      const nextLaunch = await launchApp(device);
+      setLaunch(nextLaunch);
+      if (nextLaunch.status === 'failed') throw new AppError('databaseStillUnavailable');
+    },
+    completeLaunch: ({ services, queryClient }: LaunchedApp) =>
+      setLaunch({ status: 'ready', services, queryClient }),
+  };
 }

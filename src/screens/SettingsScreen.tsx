@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { CloudAiRow } from '@/components/ask/CloudAiRow';
 import { ProBanner } from '@/components/pro/ProBanner';
 import { ShelfBackgroundRow } from '@/components/pro/ShelfBackgroundRow';
 import { UnblockAppsRow } from '@/components/sessions/UnblockAppsRow';
 import { AnalyticsConsentRow } from '@/components/settings/AnalyticsConsentRow';
 import { AppearanceRow } from '@/components/settings/AppearanceRow';
+import { BackupGroup } from '@/components/settings/BackupGroup';
 import { DataGroup } from '@/components/settings/DataGroup';
+import { DeleteAllDataRow } from '@/components/settings/DeleteAllDataRow';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -19,8 +22,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <ShelfBackgroundRow />
         <UnblockAppsRow />
       </RowGroup>
+      <BackupGroup />
       <DataGroup />
       <RowGroup title={t('settings.groups.privacy')}>
+        <CloudAiRow />
         <AnalyticsConsentRow />
         <Row
           icon="shield-checkmark-outline"
@@ -35,6 +40,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           label={t('settings.about.title')}
           onPress={() => navigation.navigate('About')}
         />
+      </RowGroup>
+      <RowGroup>
+        <DeleteAllDataRow />
       </RowGroup>
     </Screen>
   );

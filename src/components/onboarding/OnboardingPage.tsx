@@ -73,7 +73,10 @@ export function OnboardingPage({
       onExit={() => onChangeStep(getAdjacentStep(step, -1))}
       actions={headerAction}
       background={
-        <LinearGradient colors={[colors.accentTint, colors.background]} style={styles.gradient} />
+        <LinearGradient
+          colors={[colors.background, colors.accentTint, colors.background]}
+          style={styles.gradient}
+        />
       }
       contentStyle={styles.content}
       footer={
@@ -100,7 +103,7 @@ export function OnboardingPage({
 }
 
 const styles = StyleSheet.create({
-  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: '70%' },
+  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: '78%' },
   content: { justifyContent: 'center' },
   illustration: { alignItems: 'center', marginBottom: 12 },
   texts: { alignItems: 'center', gap: 6, marginBottom: 8 },

@@ -64,7 +64,7 @@ export const settings = {
       foundMessage: 'There’s a Hushleaf backup in your {{provider}}. Pick up where you left off.',
       checking: 'Looking for an earlier backup…',
       none: 'No earlier backup found',
-      checkFailed: 'Couldn’t look for an earlier backup',
+      latest: 'Your latest backup',
       restore: 'Restore my library',
       finish: 'Go to my library',
       finishWithoutRestore: 'Continue without restoring',

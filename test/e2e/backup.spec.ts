@@ -1,0 +1,236 @@
+import { readFileSync } from 'node:fs';
+import { createLibraryBuilder } from '../../dev/sample/libraryBuilder';
+import { expect, test } from './support/fixtures';
+import { answerAnalyticsConsent } from './support/onboardingSteps';
+
+const NOTES_QUERY = 'select title, text from books join notes on book_id = books.id order by title';
+
+function buildLibrary(bookCount, idPrefix = '') {
+  const builder = createLibraryBuilder(idPrefix);
+  for (let number = 1; number <= bookCount; number++) {
+    builder.addNote(builder.addBook({ title: `Volume ${idPrefix}${number}` }), `Note ${number}`);
+  }
+  return builder;
+}
+
+const selectPanelOption = (app, name, value) =>
+  app.panel.getByRole('combobox', { name }).selectOption(value);
+const getBackupSwitch = (app) => app.getByRole('switch', /^Back up to/);
+const countBooks = async (app) => (await app.runSql('select count(*) from books'))[0][0];
+
+async function exportBackup(app) {
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.pressButton(/^Export a full backup/),
+  ]);
+  return readFileSync(await download.path());
+}
+
+async function chooseBackupFile(app, buffer) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.pressButton('Choose a backup file'),
+  ]);
+  await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+}
+
+async function backgroundApp(app) {
+  await app.pressPanelButton('Home');
+  await app.pressPanelButton('Open Hushleaf');
+}
+
+test('acceptance check 10: an exported library returns after its data is deleted', async ({
+  app,
+}) => {
+  await app.launchApp({ records: buildLibrary(10).records, path: '/settings' });
+  const expectedNotes = await app.runSql(NOTES_QUERY);
+  const backup = await exportBackup(app);
+
+  await app.pressButton('Delete all data');
+  await app.pressButton('Delete everything');
+  await expect(app.getByText('All data deleted')).toBeVisible();
+  expect(await countBooks(app)).toBe(0);
+
+  await app.pressButton('Restore from a file');
+  await chooseBackupFile(app, backup.subarray(0, 900));
+  await expect(app.getByText(/This backup is incomplete/)).toBeVisible();
+  await chooseBackupFile(app, backup);
+  await expect(app.getByRole('group', 'Books: 10 in the backup, 0 on this phone')).toBeVisible();
+  expect(await countBooks(app)).toBe(0);
+  await app.pressButton('Restore this backup');
+  await expect(app.getByText('10 books are on your shelves.')).toBeVisible();
+  await app.pressButton('Go to my library');
+  await expect(app.getByRole('button', /Volume 10/)).toBeVisible();
+  expect(expectedNotes).toHaveLength(10);
+  expect(await app.runSql(NOTES_QUERY)).toEqual(expectedNotes);
+
+  await test.step('a restore over a library can be undone after a relaunch', async () => {
+    await app.seedLibrary(buildLibrary(2, 'extra-').records);
+    await app.openLink('/settings/restore/file');
+    await chooseBackupFile(app, backup);
+    await app.pressButton('Replace my library');
+    await app.pressButton('Go to my library');
+    expect(await countBooks(app)).toBe(10);
+    await app.reloadApp();
+    await app.openLink('/settings');
+    await app.pressButton(/^Undo last restore/);
+    await app.pressButton('Undo restore');
+    await expect(app.getByText('Restore undone')).toBeVisible();
+    expect(await countBooks(app)).toBe(12);
+  });
+});
+
+test('a library moves to a new phone through the cloud, with a photo and a voice note', async ({
+  app,
+}) => {
+  const media = {
+    'media/page.jpg': [...Buffer.alloc(60_000, 'photo\xff', 'latin1')],
+    'media/voice.m4a': [...Buffer.alloc(1_000, 'voice\x00', 'latin1')],
+  };
+  const { records, addQuote } = buildLibrary(3);
+  const [book] = records.books;
+  addQuote(book, 'A scanned line', { source: 'scan', photoUri: 'media/page.jpg' });
+  records.voiceNotes.push({
+    id: 'voice-note',
+    bookId: book.id,
+    fileUri: 'media/voice.m4a',
+    durationSec: 4,
+    transcript: 'A spoken thought',
+    waveform: [0.2, 0.8],
+    createdAt: book.createdAt,
+  });
+  await app.launchApp({ records, path: '/settings' });
+  await app.page.evaluate(async (json) => {
+    for (const [path, bytes] of Object.entries(JSON.parse(json))) {
+      await globalThis.hushleaf.device.files.writeBytes(path, Uint8Array.from(bytes));
+    }
+  }, JSON.stringify(media));
+
+  for (const [mode, status] of [
+    ['signedOut', 'Sign in to iCloud'],
+    ['unreachable', 'iCloud couldn’t be reached'],
+    ['full', 'iCloud is full'],
+  ]) {
+    await selectPanelOption(app, 'Cloud account', mode);
+    await backgroundApp(app);
+    await expect(getBackupSwitch(app)).toContainText(status);
+  }
+  await selectPanelOption(app, 'Cloud account', 'available');
+  await app.reloadApp();
+  await expect(getBackupSwitch(app)).toContainText('Last backup: Today at');
+
+  await selectPanelOption(app, 'Cloud account', 'indexing');
+  await app.pressReloadingButton('Switch to a new phone');
+  await answerAnalyticsConsent(app);
+  await expect(app.getByText('No earlier backup found')).toBeVisible();
+  expect(
+    await app.page.evaluate(() => globalThis.hushleaf.device.files.listFiles('media')),
+  ).toEqual([]);
+  await selectPanelOption(app, 'Cloud account', 'available');
+  await app.pressButton(/^Check again/);
+  await app.pressButton('Restore my library');
+  await app.pressButton(/3 books · 2 pictures and recordings/);
+  await app.pressButton('Restore this backup');
+  await app.pressButton('Go to my library');
+  await expect(app.getByRole('button', /Volume 3/)).toBeVisible();
+
+  const paths = await app.runSql(
+    'select photo_uri from quotes union all select file_uri from voice_notes',
+  );
+  const restoredMedia = await app.page.evaluate(async (mediaPaths) => {
+    const contents = {};
+    for (const path of mediaPaths)
+      contents[path] = [...(await globalThis.hushleaf.device.files.readBytes(path))];
+    return JSON.stringify(contents);
+  }, paths.flat());
+  expect(restoredMedia).toBe(JSON.stringify(media));
+
+  await app.pressReloadingButton('Reset');
+  await app.getByRole('button', 'Skip').waitFor();
+  await expect(app.panel).toContainText('Files in the cloud: 0');
+  expect(await app.page.evaluate(() => globalThis.hushleaf.device.files.blobs.size)).toBe(0);
+});
+
+test('a Google Drive backup is offered once the reader connects after onboarding', async ({
+  app,
+}) => {
+  await app.launchApp({ records: buildLibrary(2).records });
+  await selectPanelOption(app, 'Cloud provider', 'googleDrive');
+  await app.openLink('/settings');
+  await app.pressButton('Back up now');
+  await expect(app.getByText('Backed up to Google Drive')).toBeVisible();
+
+  await app.pressReloadingButton('Switch to a new phone');
+  await answerAnalyticsConsent(app);
+  await expect(app.getByRole('button', 'Connect Google Drive')).toBeVisible();
+  await app.pressButton('Go to my library');
+  await app.pressButton('Settings');
+  await expect(getBackupSwitch(app)).toContainText('Google Drive needs your permission');
+  await app.pressButton('Connect Google Drive');
+  await app.pressButton('See backups');
+  await expect(app.getByRole('button', /2 books/)).toBeVisible();
+});
+
+test('analytics requests are sent only while consent is yes', async ({ app }) => {
+  const eventNames = [];
+  app.page.on('request', (request) => {
+    if (request.url().endsWith('/events') && request.method() === 'POST') {
+      eventNames.push(request.postDataJSON().name);
+    }
+  });
+  await app.launchApp({ records: buildLibrary(1).records, isOnboardingDone: false });
+  await app.pressButton('Skip');
+  const [noBox, yesBox] = await Promise.all(
+    ['No, thanks', 'Yes, share'].map((name) => app.getByRole('button', name).boundingBox()),
+  );
+  expect(Math.abs(noBox.width - yesBox.width)).toBeLessThan(10);
+  await app.pressButton('No, thanks');
+  await app.pressButton('Go to my library');
+  await app.pressButton('Settings');
+  await exportBackup(app);
+
+  const consentSwitch = app.getByRole('switch', 'Share anonymous usage');
+  async function setConsent(isAllowed) {
+    await consentSwitch.click();
+    await expect(consentSwitch).toBeChecked({ checked: isAllowed });
+  }
+  await setConsent(true);
+  const [response] = await Promise.all([app.page.waitForResponse('**/events'), app.reloadApp()]);
+  expect(response.status()).toBe(204);
+  expect(eventNames).toEqual(['appOpened']);
+
+  await app.setNetwork('offline');
+  await exportBackup(app);
+  await setConsent(false);
+  await app.setNetwork('wifi');
+  await app.reloadApp();
+  await exportBackup(app);
+
+  // Events are sent in order, so this one proves that none was sent or queued before it.
+  await setConsent(true);
+  await Promise.all([app.page.waitForResponse('**/events'), exportBackup(app)]);
+  expect(eventNames).toEqual(['appOpened', 'exportCompleted']);
+});
+
+test('a database that does not open can be retried, or replaced from a backup', async ({ app }) => {
+  await app.launchApp({ records: buildLibrary(2).records, path: '/settings' });
+  await app.pressButton('Back up now');
+  await expect(app.getByText('Backed up to iCloud')).toBeVisible();
+  await app.seedLibrary(buildLibrary(1, 'later-').records);
+
+  await app.pressReloadingButton('Damage database');
+  await app.pressButton('Try again');
+  await expect(app.getByText('Your library still won’t open.')).toBeVisible();
+  await app.pressPanelButton('Repair');
+  await app.pressButton('Try again');
+  await expect(app.getByRole('button', /Volume later-1/)).toBeVisible();
+
+  await app.pressReloadingButton('Damage database');
+  await app.pressButton('Restore from iCloud');
+  await app.pressButton(/2 books/);
+  await app.pressButton('Restore this backup');
+  await app.pressButton('Go to my library');
+  await expect(app.getByRole('button', /Volume 2/)).toBeVisible();
+  await app.reloadApp();
+  expect(await countBooks(app)).toBe(2);
+});
