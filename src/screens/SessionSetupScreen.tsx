@@ -6,6 +6,7 @@ import { MessageView } from '@/components/ui/MessageView';
 import { PushButton } from '@/components/ui/PushButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { splitTitle } from '@/domain/books/titleParts';
 import { useBookQuery } from '@/hooks/queries/bookQueries';
 import { useCurrentSessionQuery, useSessionPreferencesQuery } from '@/hooks/queries/sessionQueries';
 import type { ScreenProps } from '@/navigation/routes';
@@ -33,7 +34,9 @@ export function SessionSetupScreen({ navigation, route }: ScreenProps<'SessionSe
         <MessageView
           icon="timer-outline"
           title={t('sessions.setup.activeTitle')}
-          message={t('sessions.setup.activeMessage', { title: activeBook.title })}
+          message={t('sessions.setup.activeMessage', {
+            title: splitTitle(activeBook.title).mainTitle,
+          })}
         >
           <PushButton
             label={t('sessions.active.return')}

@@ -116,7 +116,10 @@ test('a pause keeps apps blocked and ends the session at its deadline', async ({
   await app.advanceTime(13 * MINUTE_MS);
   await expect(app.panel).toContainText('Blocked: Social, Videos, Chat');
 
+  await app.pressButton('End');
+  await expect(app.getByText('End this session early?')).toBeVisible();
   await app.advanceTime(2 * MINUTE_MS);
+  await expect(app.getByText('End this session early?')).toBeHidden();
   await expect(getLogSheet(app)).toContainText('Your apps are unlocked');
   await expect(app.panel).toContainText('Blocked: nothing');
   expect(await app.runSql('select state, read_ms from sessions')).toEqual([['ended', readMs]]);

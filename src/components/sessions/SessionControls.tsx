@@ -6,7 +6,7 @@ import type { Session } from '@/domain/sessions/session';
 import { getExtensionMinutes } from '@/domain/sessions/sessionTransitions';
 import { playStepHaptic } from '@/hooks/haptics';
 import { useAction } from '@/hooks/useAction';
-import { useEndSessionPrompt } from './useEndSessionConfirmation';
+import { useEndSessionPrompt } from './EndSessionSheet';
 
 export function SessionControls({ session }: { session: Session }) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function SessionControls({ session }: { session: Session }) {
     return operation();
   });
   const endSession = useAction(async () => {
-    if (!session.blocking || (await confirmEnd(session))) await sessions.endSession();
+    if (!session.blocking || (await confirmEnd())) await sessions.endSession();
   });
   const isPaused = session.state === 'paused';
   const count = getExtensionMinutes(session);

@@ -3,7 +3,7 @@ import { Row } from '@/components/ui/Row';
 import { useServices } from '@/contexts/services';
 import { showToast } from '@/hooks/toasts';
 import { useAction } from '@/hooks/useAction';
-import { useEndSessionPrompt } from './useEndSessionConfirmation';
+import { useEndSessionPrompt } from './EndSessionSheet';
 
 export function UnblockAppsRow() {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function UnblockAppsRow() {
   const unblockApps = useAction(async () => {
     // An unreadable database must not keep apps blocked.
     const session = await sessions.findActiveSession().catch(() => null);
-    if (session && !(await confirmEnd(session))) return;
+    if (session && !(await confirmEnd())) return;
     await sessions.endSession();
     if (!session) showToast(t('sessions.unblock.done'));
   });

@@ -1,21 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '@/components/ui/ConfirmationSheet';
 import { useServices } from '@/contexts/services';
-import type { Session } from '@/domain/sessions/session';
-
-/** Returns a function that asks whether to end `session` early. It does not end it. */
-export function useEndSessionPrompt() {
-  const { t } = useTranslation();
-  const confirm = useConfirmation();
-  return (session: Session, title: string = t('sessions.endConfirmation.title')) =>
-    confirm({
-      title,
-      message: t(`sessions.endConfirmation.${session.blocking ? 'blocking' : 'plain'}Message`),
-      confirmLabel: t('sessions.endConfirmation.confirm'),
-      cancelLabel: t('sessions.endConfirmation.cancel'),
-      isDestructive: true,
-    });
-}
+import { useEndSessionPrompt } from './EndSessionSheet';
 
 /**
  * Returns a function to call before a change that an active session forbids. It resolves to true
@@ -29,7 +14,7 @@ export function useEndSessionConfirmation(): (bookId?: string) => Promise<boolea
   return async (bookId) => {
     const session = await sessions.findActiveSession();
     if (!session || (bookId !== undefined && session.bookId !== bookId)) return true;
-    if (!(await confirmEnd(session, t('sessions.endConfirmation.requiredTitle')))) return false;
+    if (!(await confirmEnd(t('sessions.endConfirmation.requiredTitle')))) return false;
     await sessions.endSession({ isLogSkipped: true });
     return true;
   };

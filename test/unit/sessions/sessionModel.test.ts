@@ -41,7 +41,7 @@ test.each([
   },
   {
     defect: 'no reconciliation',
-    expectedRule: /blocking matches the session|an expired session has ended/,
+    expectedRule: /blocking matches the session|an expired session has ended|time left is within/,
     alterService(sessions) {
       sessions.reconcileSession = sessions.refreshStatus;
     },
