@@ -2,16 +2,14 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NoteBookHeader } from '@/components/notes/NoteBookHeader';
-import { AddNoteButton, AskNotesButton } from '@/components/notes/NoteButtons';
+import { AddNoteButton, AskNotesButton, FirstNoteButtons } from '@/components/notes/NoteButtons';
 import { NoteList } from '@/components/notes/NoteList';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { MessageView } from '@/components/ui/MessageView';
-import { PushButton } from '@/components/ui/PushButton';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { TextButton } from '@/components/ui/TextButton';
 import { useServices } from '@/contexts/services';
 import { NOTE_KINDS } from '@/domain/notes/noteEntry';
 import { useNoteCountQuery } from '@/hooks/queries/noteQueries';
@@ -22,7 +20,7 @@ import { GUTTER } from '@/theme/metrics';
 
 const KIND_OPTIONS = ['all', ...NOTE_KINDS] as const;
 
-export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>) {
+export function NotesScreen({ route }: ScreenProps<'Notes'>) {
   const bookId = route.params?.bookId;
   const { t } = useTranslation();
   const { notes } = useServices();
@@ -44,18 +42,7 @@ export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>) {
           title={t('notes.emptyTitle')}
           message={t(bookId ? 'notes.emptyBook' : 'notes.emptyLibrary')}
         >
-          {bookId ? (
-            <AddNoteButton bookId={bookId} isPrimary />
-          ) : (
-            <PushButton
-              label={t('notes.chooseBook')}
-              onPress={() => navigation.navigate('Shelf', {})}
-            />
-          )}
-          <TextButton
-            label={t('notes.importClippings')}
-            onPress={() => navigation.navigate('Import')}
-          />
+          <FirstNoteButtons bookId={bookId} />
         </MessageView>
       </Screen>
     );

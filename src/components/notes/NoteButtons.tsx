@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOpenSheet } from '@/contexts/sheets';
 import { PushButton } from '../ui/PushButton';
+import { TextButton } from '../ui/TextButton';
 import { NewNoteSheet } from './NewNoteSheet';
 
 export function AddNoteButton({ bookId, isPrimary }: { bookId: string; isPrimary?: boolean }) {
@@ -27,5 +28,27 @@ export function AskNotesButton({ bookId, isPrimary }: { bookId?: string; isPrima
       variant={isPrimary ? 'primary' : 'secondary'}
       onPress={() => navigation.navigate('AskNotes', bookId ? { bookId } : {})}
     />
+  );
+}
+
+/** The ways out of an empty state, for one book or the library. */
+export function FirstNoteButtons({ bookId }: { bookId?: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      {bookId ? (
+        <AddNoteButton bookId={bookId} isPrimary />
+      ) : (
+        <PushButton
+          label={t('notes.chooseBook')}
+          onPress={() => navigation.navigate('Shelf', {})}
+        />
+      )}
+      <TextButton
+        label={t('notes.importClippings')}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </>
   );
 }

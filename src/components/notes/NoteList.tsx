@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { NoteKind } from '@/domain/notes/noteEntry';
 import { useNoteListQuery } from '@/hooks/queries/noteQueries';
 import { GUTTER } from '@/theme/metrics';
+import { listKeyboardProps } from '../ui/listKeyboardProps';
 import { MessageView } from '../ui/MessageView';
 import { PushButton } from '../ui/PushButton';
 import { QueryView } from '../ui/QueryView';
@@ -64,7 +65,7 @@ export const NoteList = memo(function NoteList({
       keyExtractor={(entry) => `${entry.kind}:${entry.id}`}
       estimatedItemSize={ESTIMATED_CARD_HEIGHT}
       maintainVisibleContentPosition={false}
-      keyboardShouldPersistTaps="handled"
+      {...listKeyboardProps}
       onEndReached={query.loadNextPage}
       renderItem={({ item }) => (
         <View style={styles.item}>

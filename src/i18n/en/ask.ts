@@ -2,6 +2,80 @@ export const ask = {
   title: 'Ask my notes',
   cloudAi: 'Cloud AI',
   cloudAiHint: 'Asks before any note is sent',
+  introTitle: 'What would you like to recall?',
+  introBook: 'Answers come from your own notes, quotes and voice notes on this book.',
+  introLibrary: 'Answers come from your own notes, quotes and voice notes, across all your books.',
+  emptyTitle: 'Nothing to ask about yet',
+  emptyMessage: 'Save a few notes or quotes, and you can ask questions about them here.',
+  suggestions: 'Suggested questions',
+  bookSuggestions: {
+    summary: 'Summarise my notes',
+    themes: 'Which themes stood out to me?',
+    quotes: 'What do my quotes have in common?',
+  },
+  librarySuggestions: {
+    summary: 'Summarise my recent notes',
+    themes: 'Which ideas keep coming up?',
+    quotes: 'Remind me of some quotes I saved',
+  },
+  question: 'Your question',
+  placeholder: 'Ask a question',
+  send: 'Ask',
+  thinking: 'Reading your notes…',
+  providers: { onDevice: 'Answered on this phone', cloud: 'Answered by cloud AI' },
+  sources: 'From your notes',
+  sourceKinds: { note: 'note', quote: 'quote', voiceNote: 'voice note' },
+  copyAnswer: 'Copy answer',
+  cancelled: 'Nothing was sent.',
+  askAgain: 'Ask again',
+  askAnyway: 'Ask anyway',
+  askCloud: 'Ask cloud AI',
+  cloudOffTitle: 'Cloud AI is off',
+  turnOnCloud: 'Turn on cloud AI',
+  limitTitle: 'Monthly limit reached',
+  limitReset: 'You get {{limit, number}} more on {{date}}.',
+  getPro: 'Get {{limit, number}} a month with Pro',
+  askOnDevice: 'Ask on this phone',
+  setUpOnDevice: 'Set up on-device AI',
+  remaining: '{{remaining, number}} of {{limit, number}} cloud answers left this month',
+  resets: 'resets {{date}}',
+  onDeviceStatus: 'Questions and notes stay on this phone',
+  cloudOffStatus: 'Nothing leaves this phone unless you agree',
+  options: 'AI options',
+  optionsMessage:
+    'Your phone’s own AI answers whenever it can. AI can be wrong, so each answer links to your notes.',
+  onDeviceAi: 'On-device AI',
+  availability: {
+    available: 'Ready. Free, private and works offline.',
+    downloadable: 'This phone can answer by itself after a one-time download.',
+    downloading: 'Your phone is getting it ready.',
+    disabled: 'Turn on Apple Intelligence in your phone’s settings to use it.',
+    unsupported: 'Not available on this phone.',
+  },
+  download: 'Download',
+  consent: {
+    title_zero: 'Choose notes to send',
+    title_one: 'Send {{count, number}} note to cloud AI?',
+    title_other: 'Send {{count, number}} notes to cloud AI?',
+    message:
+      'Only your question and the notes ticked below, with their book titles, leave this phone.',
+    confirm: 'Send and ask',
+  },
 };
 
-export const askErrors = {};
+export const askErrors = {
+  cloudAiOff:
+    'This phone can’t answer by itself, and nothing was sent. With cloud AI on, you see and approve the notes for each question first.',
+  cloudAiUnavailable: 'Cloud AI isn’t available right now. None of your answers was used.',
+  noRelevantNotes:
+    'None of your notes mentions that, so nothing was sent. Try the words you would have used at the time.',
+  noTextNotes:
+    'There’s no text to answer from yet. Write a note, save a quote or transcribe a voice note.',
+  questionTooLong: 'Keep your question to {{maxLength, number}} characters.',
+  modelDownloadFailed:
+    'The download didn’t finish. Check your connection and free space, then try again.',
+  onDeviceAiBusy: 'Your phone’s AI is busy. Try again in a moment.',
+  onDeviceAiRefused: 'Your phone’s AI declined to answer. Try putting the question another way.',
+  onDeviceAiLanguage: 'Your phone’s AI doesn’t understand this language yet.',
+  onDeviceAiFailed: 'Your phone’s AI couldn’t answer this time.',
+};

@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useCurrentSheet } from '@/contexts/sheets';
+import { useAppTheme } from '@/contexts/theme';
+import type { SelectedNote } from '@/domain/ask/selectedNotes';
+import { joinDetails } from '@/i18n/format';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { PushButton } from '../ui/PushButton';
+import { Sheet } from '../ui/Sheet';
+import { Touchable } from '../ui/Touchable';
+import { useUsageText } from './useUsageText';
+
+/** The list scrolls beyond this fraction of the screen's height, so the buttons stay in view. */
+const MAX_LIST_HEIGHT_RATIO = 0.42;
+
+interface ConsentSheetProps {
+  notes: SelectedNote[];
+  onConfirm(approvedNotes: SelectedNote[]): void;
+}
+
+/** Shows, untruncated, every title and text that a cloud request would hold. */
+export function ConsentSheet({ notes, onConfirm }: ConsentSheetProps) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { closeSheet } = useCurrentSheet();
+  const { height } = useSafeAreaFrame();
+  const usageText = useUsageText();
+  const [approvedNotes, setApprovedNotes] = useState(notes);
+
+  const toggleNote = (toggled: SelectedNote) =>
+    setApprovedNotes((current) =>
+      notes.filter((note) => current.includes(note) !== (note === toggled)),
+    );
+
+  return (
+    <Sheet
+      title={t('ask.consent.title', { count: approvedNotes.length })}
+      subtitle={t('ask.consent.message')}
+    >
+      <Card style={styles.card}>
+        <ScrollView
+          nestedScrollEnabled
+          persistentScrollbar
+          style={{ maxHeight: height * MAX_LIST_HEIGHT_RATIO }}
+        >
+          {notes.map((note, index) => {
+            const isApproved = approvedNotes.includes(note);
+            return (
+              <Touchable
+                key={note.id}
+                role="checkbox"
+                aria-checked={isApproved}
+                onPress={() => toggleNote(note)}
+                style={[styles.row, index > 0 && { borderTopWidth: 1, borderColor: colors.border }]}
+              >
+                <Icon
+                  name={isApproved ? 'checkbox' : 'square-outline'}
+                  size={24}
+                  color={isApproved ? 'accentText' : 'mutedText'}
+                />
+                <View style={styles.texts}>
+                  <AppText variant="label">
+                    {joinDetails(note.bookTitle, t(`ask.sourceKinds.${note.kind}`))}
+                  </AppText>
+                  <AppText variant="caption" color="mutedText">
+                    {note.text}
+                  </AppText>
+                </View>
+              </Touchable>
+            );
+          })}
+        </ScrollView>
+      </Card>
+      <AppText variant="caption" color="mutedText" isCentered>
+        {usageText?.remaining}
+      </AppText>
+      <View style={styles.buttons}>
+        <PushButton
+          label={t('ask.consent.confirm')}
+          disabled={approvedNotes.length === 0}
+          onPress={() => {
+            onConfirm(approvedNotes);
+            closeSheet();
+          }}
+        />
+        <PushButton label={t('common.cancel')} variant="secondary" onPress={closeSheet} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  row: { flexDirection: 'row', gap: 12, marginHorizontal: 14, paddingVertical: 10 },
+  texts: { flex: 1 },
+  buttons: { gap: 8 },
+});

@@ -1,0 +1,162 @@
+import type { BookRecord } from '../books/book';
+import { getSurname } from '../books/textKeys';
+import { splitTitle } from '../books/titleParts';
+import {
+  createWordSet,
+  isStopWord,
+  isUnsegmented,
+  splitWords,
+  toIndexTerms,
+  toStem,
+} from '../notes/indexTerms';
+import type { NoteKind } from '../notes/noteEntry';
+
+const MAX_TERM_COUNT = 24;
+
+/** Words that frame a question and name no topic. */
+const FRAMING_WORDS = createWordSet(`
+  according across book books brief briefly came come comes coming compare describe explain far find
+  found get give got highlight highlighted highlights jot jotted keep keeps kept lately latest library
+  list made make mention mentioned mentions note noted notes overall overview passage passages please
+  quotation quotations quote quoted quotes read recap recent recently recorded regarding related
+  remind said save saved say saying says show sum summarise summarize summary take taken tell thing
+  things think thinking thinks thought thoughts took write written wrote everything
+  ai ecrit resume resumer resumen notas escribi fasse notizen geschrieben zusammen
+  заметки заметках писал писала перескажи كتبت لخص ملاحظاتي`);
+
+/** Words that ask for a general view. Notes that contain them come first, but none has to. */
+const BROAD_WORDS = createWordSet(`
+  author away back best big biggest character characters common connect connections dislike disliked
+  enjoy enjoyed favorite favorites favourite favourites feel felt idea ideas important impression
+  impressions insight insights interesting key last learn learned learnt lesson lessons like liked
+  line lines main may memorable month often opinion plot point points reading recur recurring remember
+  share stand stands stood story struck takeaway takeaways theme themes today topics week will writing
+  year`);
+
+/** Japanese and Chinese framing phrases and particles. */
+const CJK_FRAMING_PATTERN =
+  /について|に関して|ください|ました|ですか|ますか|まとめて?|教えて|メモ|ノート|テーマ|要約|引用|[书書][いか]?|思[っいう]|考え|私|何|[总總][结結]|概括|[笔筆][记記]|[关關][于於]|有[关關]|[为為]?什[么麼]|怎[么麼][样樣]?|如何|哪些|一下|最近|想法|主[题題]|主要|[内內]容|[我你的了吗嗎呢是在和里裡请請写寫过過对對这這]/g;
+const KOREAN_FRAMING_PATTERN =
+  /^(?:메모|노트|요약|정리|대해|대한$|관해|관한|무엇|무슨|뭐|어떤|어떻|생각|썼|적었|했|알려|해\s?줘|최근|줘|주세요|[내나제저][가는의]?$)/;
+const KOREAN_PARTICLE_PATTERN = /(.)(?:에서|에게|으로|[은는이가을를에의와과도로])$/;
+const SCRIPT_RUN_PATTERN = /[\u3040-\u309f]+|[\u30a0-\u30ff]+|[^\u3040-\u30ff ]+/g;
+const HIRAGANA_PATTERN = /[\u3040-\u309f]/;
+const HAN_OR_HANGUL_PATTERN = /[\u3400-\ud7af]/;
+
+export interface QuestionTerm {
+  word: string;
+  /** What to look for in the result of `toIndexTerms`. */
+  pattern: string;
+}
+
+export interface ParsedQuestion {
+  text: string;
+  topicTerms: QuestionTerm[];
+  broadTerms: QuestionTerm[];
+  kind?: NoteKind;
+  isAboutRecentNotes: boolean;
+}
+
+/** Splits a run of unsegmented script into overlapping n-grams. */
+function splitNgrams(word: string): string[] {
+  if (KOREAN_FRAMING_PATTERN.test(word)) return [];
+  const content = word.replace(KOREAN_PARTICLE_PATTERN, '$1').replace(CJK_FRAMING_PATTERN, ' ');
+  return (content.match(SCRIPT_RUN_PATTERN) ?? []).flatMap((run) => {
+    // Hiragana is grammar, unless it is the whole word or is marked as the topic.
+    if (HIRAGANA_PATTERN.test(run)) {
+      return run.length > 1 && (word === run || word.includes(`${run}について`)) ? run : [];
+    }
+    const size = Math.min(run.length, HAN_OR_HANGUL_PATTERN.test(run) ? 2 : 4);
+    return Array.from({ length: run.length - size + 1 }, (_, index) =>
+      run.slice(index, index + size),
+    );
+  });
+}
+
+function createTerms(words: string[]): QuestionTerm[] {
+  const terms = words.flatMap((word) =>
+    isUnsegmented(word)
+      ? splitNgrams(word).map((ngram) => ({ word: ngram, pattern: ngram }))
+      : { word, pattern: ` ${toStem(word)} ` },
+  );
+  return [...new Map(terms.map((term) => [term.pattern, term])).values()].slice(-MAX_TERM_COUNT);
+}
+
+function detectKind(text: string): NoteKind | undefined {
+  if (/\bvoice notes?\b/i.test(text)) return 'voiceNote';
+  if (/\bnotes\b/i.test(text)) return undefined;
+  return /\b(quot(e|ation)|highlight|passage)/i.test(text) ? 'quote' : undefined;
+}
+
+export function parseQuestion(text: string): ParsedQuestion {
+  const words = splitWords(text.replace(/\bvoice notes?\b/gi, 'notes')).filter(
+    (word) => !isStopWord(word) && !FRAMING_WORDS.has(word),
+  );
+  return {
+    text,
+    topicTerms: createTerms(words.filter((word) => !BROAD_WORDS.has(word))),
+    broadTerms: createTerms(words.filter((word) => BROAD_WORDS.has(word))),
+    kind: detectKind(text),
+    isAboutRecentNotes: /\b(recent|lately|latest|today|(this|last) (week|month))|最近|최근/i.test(
+      text,
+    ),
+  };
+}
+
+export function filterMatchingTerms(terms: QuestionTerm[], text: string): QuestionTerm[] {
+  const indexTerms = toIndexTerms(text);
+  return terms.filter(({ pattern }) => indexTerms.includes(pattern));
+}
+
+function containsTitle(question: string, title: string): boolean {
+  const words = splitWords(title);
+  if (isUnsegmented(title)) return splitWords(question).join('').includes(words.join(''));
+  // A title such as "It" counts only where its capital letter sets it apart.
+  if (parseQuestion(title).topicTerms.length === 0 && question.lastIndexOf(title) <= 0)
+    return false;
+  const phrase = words.join(' ').replace(/^(the|an|a) /, '');
+  return ` ${splitWords(question).join(' ')} `.includes(` ${phrase} `);
+}
+
+/**
+ * Finds the books that `question` names by title, or by a capitalized surname or title word.
+ * `remainingTerms` are the topic terms that are no part of those names. `matchingBookIds` are the
+ * books, named or not, whose title and authors contain every topic term.
+ */
+export function findNamedBooks(
+  { text, topicTerms }: ParsedQuestion,
+  candidates: Pick<BookRecord, 'id' | 'title' | 'authors'>[],
+) {
+  const capitalizedWords = text.match(/\p{Lu}\p{Ll}[\p{L}\p{M}'’]*/gu) ?? [];
+  const capitalizedTerms = filterMatchingTerms(topicTerms, capitalizedWords.join(' '));
+  const books = candidates.map(({ id, title, authors }) => {
+    const names = [title, ...authors.map(getSurname)].join(' ');
+    const isExact = [splitTitle(title).mainTitle, ...authors].some((name) =>
+      containsTitle(text, name),
+    );
+    return {
+      id,
+      isExact,
+      isNamed: isExact || filterMatchingTerms(capitalizedTerms, names).length > 0,
+      terms: filterMatchingTerms(topicTerms, [title, ...authors].join(' ')),
+    };
+  });
+
+  // Each term goes to the books that match best, so "Jane Eyre" does not also name "Jane Steele".
+  const getRank = (book: (typeof books)[number]) => book.terms.length + (book.isExact ? 0.5 : 0);
+  const bestRanks = new Map<QuestionTerm, number>();
+  for (const book of books.filter(({ isNamed }) => isNamed)) {
+    for (const term of book.terms)
+      bestRanks.set(term, Math.max(getRank(book), bestRanks.get(term) ?? 0));
+  }
+  const isBestMatch = (book: (typeof books)[number]) =>
+    book.terms.length === 0 || book.terms.some((term) => bestRanks.get(term) === getRank(book));
+
+  return {
+    namedBookIds: books.filter((book) => book.isNamed && isBestMatch(book)).map(({ id }) => id),
+    remainingTerms: topicTerms.filter((term) => !bestRanks.has(term)),
+    matchingBookIds: books
+      .filter(({ terms }) => terms.length > 0 && terms.length === topicTerms.length)
+      .map(({ id }) => id),
+  };
+}
