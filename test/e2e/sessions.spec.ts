@@ -53,7 +53,7 @@ test('acceptance check 4: a 1-minute session blocks 3 apps until the timer ends'
   await app.phone.getByRole('button', { name: /Time’s up.*Your apps are unlocked/ }).click();
   await logPage(app, 431);
   await expect(app.getByRole('heading', 'Library')).toBeVisible();
-  await expect(getMirror(app, 'Widget')).toContainText(/Page 431 of 880/);
+  await expect(getMirror(app, 'Widget')).toContainText(/Page 431 of 880.*1-day streak/);
   await expect(getMirror(app, 'Live activity')).toBeHidden();
 });
 

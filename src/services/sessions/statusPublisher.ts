@@ -5,6 +5,7 @@ import { findCurrentBook } from '@/db/repositories/libraryRepository';
 import { getReadPosition } from '@/db/repositories/progressRepository';
 import { findActiveRead } from '@/db/repositories/readRepository';
 import { findActiveSession, findPendingLogSession } from '@/db/repositories/sessionRepository';
+import { getCurrentStreak } from '@/db/repositories/streakRepository';
 import type { Book } from '@/domain/books/book';
 import { addDays, toLocalDate, toLocalNoon } from '@/domain/localDate';
 import type { Session } from '@/domain/sessions/session';
@@ -30,7 +31,7 @@ async function readIdleStatus(executor: Executor, nowMs: number): Promise<Sessio
   const read = book && (await findActiveRead(executor, book.id));
   const position = read ? await getReadPosition(executor, read) : 0;
   const today = toLocalDate(nowMs);
-  const streak = { dayCount: 0, includesToday: false };
+  const streak = await getCurrentStreak(executor, today);
   const expiryDate = addDays(today, streak.includesToday ? 2 : 1);
   return {
     state: 'idle',

@@ -223,6 +223,8 @@ describe('reconciling', () => {
         book: { id: 'print' },
         progressFraction: 0.5,
         progressLabel: 'Page 440 of 880',
+        streakDayCount: 1,
+        streakExpiresAtMs: new Date('2026-06-17T00:00:00').getTime(),
       });
     }
   });
