@@ -1,7 +1,6 @@
 import { and, count, desc, ne, or, sql } from 'drizzle-orm';
 import type { ParsedQuestion, QuestionTerm } from '@/domain/ask/question';
 import { toSearchKey } from '@/domain/books/textKeys';
-import { toIndexTerms } from '@/domain/notes/indexTerms';
 import type { NoteFilter } from '@/domain/notes/noteEntry';
 import { isInList } from '../bulk';
 import type { Executor } from '../database';
@@ -18,7 +17,7 @@ export function listRecentReferences(executor: Executor, filter: NoteFilter, lim
   return executor
     .select({ kind, id, bookId, createdAt, sequence })
     .from(noteEntries)
-    .where(and(buildNoteCondition(filter), ne(indexTerms, toIndexTerms(''))))
+    .where(and(buildNoteCondition(filter), ne(noteEntries.searchKey, '')))
     .orderBy(...NEWEST_FIRST)
     .limit(limit)
     .all();

@@ -69,8 +69,8 @@ export function toStem(word: string): string {
   if (stem !== undefined) return stem;
   if (isUnsegmented(word)) return word;
   if (stemCache.size >= MAX_CACHE_SIZE) stemCache.clear();
-  // The stemmer's patterns backtrack, so their input is bounded.
-  stem = computeStem(word.slice(0, 3 * MAX_STEM_LENGTH));
+  // The stemmer's patterns backtrack, so their input is bounded. Truncation can split a surrogate pair.
+  stem = computeStem(word.slice(0, 3 * MAX_STEM_LENGTH)).replace(/[\ud800-\udbff]$/, '');
   stemCache.set(word, stem);
   return stem;
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { toIndexTerms } from '@/domain/notes/indexTerms';
 import { getEntryText, MAX_NOTE_LENGTH, UNDO_TIMEOUT_MS } from '@/domain/notes/noteEntry';
 import { buildPreview, sliceExcerpt } from '@/domain/notes/preview';
 import { createDraftAutosave } from '@/services/notes/draftAutosave';
@@ -75,6 +76,10 @@ describe('search', () => {
       'clos',
     ]);
     expect(segments[0].text).toMatch(/^….{1,80}$/);
+  });
+
+  test('a truncated stem splits no surrogate pair', () => {
+    expect(toIndexTerms('a𠮷𠮷𠮷𠮷 я𠮷𠮷𠮷')).toBe(' a𠮷𠮷𠮷 я𠮷𠮷 ');
   });
 
   test('an excerpt is within its limit and splits no surrogate pair', () => {
