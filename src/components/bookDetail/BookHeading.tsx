@@ -10,6 +10,7 @@ import { joinDetails } from '@/i18n/format';
 import { formatEditionLength } from '@/i18n/readLabels';
 import { GUTTER } from '@/theme/metrics';
 import { BookCover } from '../books/BookCover';
+import { formatYear } from '../books/bookLabels';
 import { AppText } from '../ui/AppText';
 import { SkeletonBlock } from '../ui/SkeletonBlock';
 
@@ -58,7 +59,7 @@ export function BookHeading({ book }: { book: Book }) {
       )}
       <AppText variant="caption" color="mutedText" isCentered style={styles.text}>
         {joinDetails(
-          year !== null && (year < 0 ? t('reads.book.yearBce', { year: -year }) : String(year)),
+          year !== null && formatYear(year),
           formatEditionLength({ format, length: getBookLength(book, format) }),
           t(`common.formats.${format}`),
         )}

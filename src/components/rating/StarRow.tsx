@@ -34,7 +34,7 @@ export function StarShapes({ rating, starSize = 18 }: StarRowProps) {
               d={STAR_PATH}
               fill={halfCount >= 2 ? colors.star : 'none'}
               stroke={halfCount >= 1 ? colors.star : colors.mutedText}
-              strokeOpacity={halfCount >= 1 ? 1 : 0.6}
+              strokeOpacity={halfCount >= 1 ? 1 : 0.75}
               strokeWidth={1.4}
               strokeLinejoin="round"
             />

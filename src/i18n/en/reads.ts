@@ -63,7 +63,6 @@ export const reads = {
     duplicateTitle: 'Already in your library',
     duplicateMessage: 'This book is on your {{shelf}} shelf.',
     earlierRating: 'Your earlier rating. Tap a star to rate this read.',
-    yearBce: '{{year}} BCE',
     isbn: 'ISBN {{isbn}}',
     added: 'Added {{date}}',
     deleteTitle: 'Delete {{title}}?',
