@@ -1,5 +1,5 @@
 import { migrateDatabase } from '@/db/migrations/migrateDatabase';
-import { getDatabaseFileName, setDatabaseFileName } from './backup/databaseFile';
+import { getDatabaseFileName, loadBackupSwitch, setDatabaseFileName } from './backup/recoveryFlags';
 import { createServices, type Services } from './createServices';
 import type { DeviceDependencies } from './dependencies';
 
@@ -25,8 +25,10 @@ export async function launchServices(device: DeviceDependencies): Promise<Servic
  */
 export async function launchRecoveryServices(device: DeviceDependencies) {
   const fileName = `hushleaf-${device.clock.now()}.db`;
+  const services = await openServices(device, fileName);
+  await services.backup.setBackupEnabled(await loadBackupSwitch(device.flagStorage));
   return {
-    services: await openServices(device, fileName),
+    services,
     adoptDatabase: () => setDatabaseFileName(device.flagStorage, fileName),
   };
 }

@@ -12,12 +12,12 @@ import { useProviderName } from './useProviderName';
 /** The backup switch, with the last success and the reason for any failure since. */
 export function CloudBackupSwitch({ onEnable }: { onEnable?(): Promise<void> }) {
   const { t } = useTranslation();
-  const { settings } = useServices();
+  const { backup } = useServices();
   const { data: status } = useCloudStatusQuery();
   const provider = useProviderName();
   const today = useToday();
   const setEnabled = useAction(async (isEnabled: boolean) => {
-    await settings.setValue(appSettings.backupEnabled, isEnabled);
+    await backup.setBackupEnabled(isEnabled);
     if (isEnabled) await onEnable?.();
   });
 

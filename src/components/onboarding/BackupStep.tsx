@@ -13,7 +13,6 @@ import { useCloudBackupsQuery, useCloudStatusQuery } from '@/hooks/queries/backu
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 import { formatBackupSummary } from '@/i18n/backupLabels';
-import { getErrorMessage } from '@/i18n/format';
 import { OnboardingPage, type StepProps } from './OnboardingPage';
 import { useFinishOnboarding } from './useFinishOnboarding';
 
@@ -39,7 +38,10 @@ export function BackupStep({ onChangeStep }: StepProps) {
 
   function describeLookup(): string {
     if (query.isFetching) return t('settings.onboarding.backup.checking');
-    return query.error ? getErrorMessage(query.error) : t('settings.onboarding.backup.none');
+    if (hasErrorCode(query.error, 'cloudStorageSignedOut', 'cloudStorageConsentRequired')) {
+      return t('settings.onboarding.backup.notConnected', { provider });
+    }
+    return t(`settings.onboarding.backup.${query.error ? 'unreachable' : 'none'}`, { provider });
   }
 
   return (
@@ -79,10 +81,10 @@ export function BackupStep({ onChangeStep }: StepProps) {
           />
         ) : (
           <Row
-            icon="refresh-outline"
-            label={t('backup.cloud.checkAgain')}
+            icon="library-outline"
+            label={t('settings.onboarding.backup.earlier')}
+            actionLabel={t('backup.cloud.checkAgain')}
             description={describeLookup()}
-            accessory={null}
             onPress={() => query.refetch()}
           />
         )}

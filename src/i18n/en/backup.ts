@@ -1,8 +1,8 @@
 export const backup = {
   providers: { iCloud: 'iCloud', googleDrive: 'Google Drive' },
   instant: '{{date}} at {{time}}',
-  mediaCount_one: '{{count, number}} picture or recording',
-  mediaCount_other: '{{count, number}} pictures and recordings',
+  mediaCount_one: '{{count, number}} media file',
+  mediaCount_other: '{{count, number}} media files',
   megabytes: '{{size}} MB',
   cloud: {
     switch: 'Back up to {{provider}}',
@@ -37,7 +37,7 @@ export const backup = {
   },
   offer: {
     title: 'Restore your library?',
-    message: 'There’s a Hushleaf backup in your {{provider}}: {{summary}}.',
+    message: 'There’s a Hushleaf backup in {{provider}}: {{summary}}.',
     confirm: 'See backups',
     cancel: 'Not now',
   },

@@ -22,6 +22,7 @@ import { writeBackupFile } from './backupFile';
 import { BACKUP_SCOPE, backupSettings, WORK_DIRECTORY } from './backupSettings';
 import { rethrowCloudError } from './cloudErrors';
 import { readSnapshot } from './readSnapshot';
+import { saveBackupSwitch } from './recoveryFlags';
 
 const INSTALL_ID_KEY = 'installId';
 const BASE64_EXPANSION = 4 / 3;
@@ -32,6 +33,7 @@ export type CloudBackupDependencies = Dependencies<
   | 'createId'
   | 'database'
   | 'files'
+  | 'flagStorage'
   | 'media'
   | 'network'
   | 'secureStorage'
@@ -222,6 +224,11 @@ export function createCloudBackupService(
           rethrowCloudError(error);
         }
       }),
+
+    async setBackupEnabled(isEnabled: boolean): Promise<void> {
+      await saveSetting(appSettings.backupEnabled, isEnabled);
+      await saveBackupSwitch(dependencies.flagStorage, isEnabled);
+    },
 
     async deleteCloudBackup(name: string): Promise<void> {
       await cloudStorage.deleteFile(name).catch(rethrowCloudError);

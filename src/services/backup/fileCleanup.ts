@@ -10,7 +10,7 @@ import {
   STAGING_DIRECTORY,
   WORK_DIRECTORY,
 } from './backupSettings';
-import { isDatabaseReplaced } from './databaseFile';
+import { isDatabaseReplaced } from './recoveryFlags';
 
 /** Deletes the files in `directory` except `keptPath`. Never rejects. */
 export async function clearDirectory(
