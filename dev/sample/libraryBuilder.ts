@@ -1,6 +1,6 @@
+import { createEmptyRecords } from '@/domain/backup/librarySnapshot';
 import { type BookRecord, getBookLength } from '@/domain/books/book';
 import { createBookRecord } from '@/domain/books/createBookRecord';
-import type { LibraryRecords } from '@/domain/libraryRecords';
 import { type LocalDate, MINUTE_MS, toLocalNoon } from '@/domain/localDate';
 import type { Note, Quote } from '@/domain/notes/note';
 import { createRead, type Read } from '@/domain/reads/read';
@@ -13,16 +13,7 @@ const FIRST_CREATED_AT = Date.UTC(2020, 0, 1);
  * counter. The caller keeps each book's shelf consistent with its reads.
  */
 export function createLibraryBuilder(idPrefix = '') {
-  const records: LibraryRecords = {
-    books: [],
-    reads: [],
-    sessions: [],
-    progressEntries: [],
-    notes: [],
-    quotes: [],
-    voiceNotes: [],
-    goals: [],
-  };
+  const records = createEmptyRecords();
   const positions = new Map<string, number>();
   let recordCount = 0;
   const createId = (kind: string) => `${idPrefix}${kind}-${++recordCount}`;

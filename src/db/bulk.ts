@@ -21,8 +21,10 @@ export async function insertRows<Table extends SQLiteTable>(
         return value === undefined || value === null ? null : column.mapToDriverValue(value);
       }),
     );
+    // OFFSET prevents subquery flattening, which would render `value` again for every column.
     await executor.run(
-      sql`insert into ${table} (${names}) select ${extractions} from json_each(${JSON.stringify(batch)})`,
+      sql`insert into ${table} (${names}) select ${extractions}
+        from (select value from json_each(${JSON.stringify(batch)}) limit -1 offset 0)`,
     );
   }
 }

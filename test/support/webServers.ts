@@ -16,7 +16,7 @@ async function serveWebExport() {
   const server = Fastify({ forceCloseConnections: true });
   await server.register(fastifyStatic, { root: path.join(ROOT_DIRECTORY, 'dev/dist') });
   server.setNotFoundHandler((_, reply) => reply.sendFile('index.html'));
-  return { url: await server.listen({ host: '127.0.0.1' }), close: () => server.close() };
+  return { url: await server.listen({ host: '127.0.0.1', port: 0 }), close: () => server.close() };
 }
 
 /**

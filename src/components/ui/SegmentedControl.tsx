@@ -39,7 +39,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => isSelected || onChange(option)}
-            style={styles.target}
+            style={[styles.target, { minWidth: `${90 / options.length}%` }]}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
               <AppText
@@ -60,7 +60,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', paddingHorizontal: 4, borderRadius: radii.medium },
-  target: { flex: 1, paddingVertical: 4 },
+  target: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
   segment: {
     flexGrow: 1,
     minHeight: 38,

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Toaster } from 'sonner-native';
 import { useAppTheme } from '@/contexts/theme';
-import { MIN_TOUCH_SIZE, radii, shadows } from '@/theme/metrics';
+import { radii, shadows } from '@/theme/metrics';
 import { textVariants } from '@/theme/typography';
 import { Icon } from './Icon';
 
@@ -31,8 +31,6 @@ export function ToastHost() {
         textContainerStyle: styles.texts,
         titleStyle: { ...textVariants.label, flex: 1, color: colors.text },
         buttonsStyle: styles.buttons,
-        actionButtonStyle: styles.action,
-        actionButtonTextStyle: { ...textVariants.strong, color: colors.accentText },
       }}
     />
   );
@@ -48,10 +46,4 @@ const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: 10 },
   texts: { flexDirection: 'row', alignItems: 'center' },
   buttons: { marginTop: -11, marginBottom: -11, marginRight: -12 },
-  action: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    borderWidth: 0,
-    backgroundColor: 'transparent',
-  },
 });

@@ -4,7 +4,7 @@ import {
   MAX_ANSWER_TIMEOUT_MS,
 } from '@hushleaf/contract/answers';
 import { catalogBookListSchema, catalogBookSchema } from '@hushleaf/contract/books';
-import { errorResponseSchema } from '@hushleaf/contract/errors';
+import { type ApiErrorCode, errorResponseSchema } from '@hushleaf/contract/errors';
 import { subscriptionStatusSchema } from '@hushleaf/contract/subscription';
 import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
 import { z } from 'zod';
@@ -14,13 +14,15 @@ import type { Dependencies } from '../serviceContext';
 import { type ApiClient, REQUEST_TIMEOUT_MS } from './apiClient';
 
 const ANONYMOUS_ID_KEY = 'anonymousId';
+/** For responses whose body is not the API's JSON error. */
+const STATUS_CODES: Record<number, ApiErrorCode> = { 404: 'notFound', 429: 'rateLimited' };
 
 function toAppError(error: unknown): unknown {
   if (!isAxiosError(error) || error.code === 'ERR_CANCELED') return error;
   if (!error.response) return new AppError(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
   const { data, status } = error.response;
   const code = errorResponseSchema.safeParse(data).data?.error.code;
-  return new AppError(code ?? (status === 404 ? 'notFound' : 'internalError'), { status });
+  return new AppError(code ?? STATUS_CODES[status] ?? 'internalError', { status });
 }
 
 export function createHttpApiClient(
