@@ -1,22 +1,21 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { NoteBookHeader } from '@/components/notes/NoteBookHeader';
-import { AddNoteButton, AskNotesButton, FirstNoteButtons } from '@/components/notes/NoteButtons';
+import { FirstNoteButtons, NoteListButtons } from '@/components/notes/NoteButtons';
 import { NoteList } from '@/components/notes/NoteList';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Chip } from '@/components/ui/Chip';
 import { MessageView } from '@/components/ui/MessageView';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchInput } from '@/components/ui/SearchInput';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useServices } from '@/contexts/services';
 import { NOTE_KINDS } from '@/domain/notes/noteEntry';
 import { useNoteCountQuery } from '@/hooks/queries/noteQueries';
 import { useAction } from '@/hooks/useAction';
 import { useDebouncedText } from '@/hooks/useDebouncedText';
 import type { ScreenProps } from '@/navigation/routes';
-import { GUTTER } from '@/theme/metrics';
+import { GUTTER, MIN_TOUCH_SIZE } from '@/theme/metrics';
 
 const KIND_OPTIONS = ['all', ...NOTE_KINDS] as const;
 
@@ -63,24 +62,31 @@ export function NotesScreen({ route }: ScreenProps<'Notes'>) {
       }
       footer={
         // During a search, the space above the keyboard goes to the results.
-        text === '' && (
-          <ButtonRow>
-            <AskNotesButton bookId={bookId} isPrimary={!bookId} />
-            {bookId ? <AddNoteButton bookId={bookId} isPrimary /> : null}
-          </ButtonRow>
-        )
+        text === '' && <NoteListButtons bookId={bookId} />
       }
     >
       <View style={styles.controls}>
         {bookId ? <NoteBookHeader bookId={bookId} /> : null}
         <SearchInput label={t('notes.search')} value={text} onChangeText={setText} />
-        <SegmentedControl
-          label={t('notes.filter')}
-          options={KIND_OPTIONS}
-          value={kind}
-          getOptionLabel={(option) => t(`notes.filters.${option}`)}
-          onChange={(option) => setKind(option)}
-        />
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label={t('notes.filter')}
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          {KIND_OPTIONS.map((option) => (
+            <Chip
+              key={option}
+              role="radio"
+              label={t(`notes.filters.${option}`)}
+              isSelected={option === kind}
+              onPress={() => setKind(option)}
+              style={styles.chip}
+            />
+          ))}
+        </ScrollView>
       </View>
       <NoteList
         bookId={bookId}
@@ -93,5 +99,7 @@ export function NotesScreen({ route }: ScreenProps<'Notes'>) {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 12 },
+  controls: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 6 },
+  chips: { gap: 8 },
+  chip: { minWidth: MIN_TOUCH_SIZE },
 });

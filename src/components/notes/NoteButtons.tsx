@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useOpenSheet } from '@/contexts/sheets';
 import { PushButton } from '../ui/PushButton';
+import { RoundButton } from '../ui/RoundButton';
 import { TextButton } from '../ui/TextButton';
 import { NewNoteSheet } from './NewNoteSheet';
 
@@ -52,3 +54,29 @@ export function FirstNoteButtons({ bookId }: { bookId?: string }) {
     </>
   );
 }
+
+/** The footer of the list. It stays one row high at every width and text size. */
+export function NoteListButtons({ bookId }: { bookId?: string }) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  if (!bookId) return <AskNotesButton isPrimary />;
+  return (
+    <View style={styles.row}>
+      <View style={styles.fill}>
+        <AskNotesButton bookId={bookId} />
+      </View>
+      <RoundButton
+        isPrimary
+        icon="add"
+        size={52}
+        label={t('notes.add')}
+        onPress={() => openSheet(<NewNoteSheet bookId={bookId} />)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  fill: { flex: 1 },
+});

@@ -9,6 +9,8 @@ import { showErrorToast } from '@/hooks/toasts';
 import { useAction } from '@/hooks/useAction';
 
 const UPDATE_INTERVAL_MS = 100;
+/** A native player can report a pause at the end of the file before it reports the finish. */
+const END_TOLERANCE_SEC = 0.2;
 
 let pauseLatestPlayer: (() => void) | undefined;
 
@@ -40,10 +42,10 @@ export function useVoicePlayback({ fileUri, durationSec }: VoiceNote) {
   useEffect(() => navigation.addListener('blur', pause), [navigation, pause]);
 
   const { run: play } = useAction(async () => {
-    await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
     takeAudioFocus(pause);
     const player = createAudioPlayer(media.getUri(fileUri), { updateInterval: UPDATE_INTERVAL_MS });
     let hasLoaded = false;
+    let hasPlayed = false;
 
     function reportFailure() {
       if (playbackRef.current?.player !== player) return;
@@ -53,6 +55,7 @@ export function useVoicePlayback({ fileUri, durationSec }: VoiceNote) {
     async function startPlayer() {
       hasLoaded = true;
       if (positionSec > 0 && positionSec < durationSec) await player.seekTo(positionSec);
+      await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
       if (playbackRef.current?.player === player) player.play();
     }
     const subscription = player.addListener('playbackStatusUpdate', (status) => {
@@ -60,8 +63,15 @@ export function useVoicePlayback({ fileUri, durationSec }: VoiceNote) {
       else if (status.didJustFinish) {
         pause();
         setPositionSec(0);
-      } else if (status.playing) setPositionSec(Math.min(status.currentTime, durationSec));
-      else if (status.isLoaded && !hasLoaded) startPlayer().catch(reportFailure);
+      } else if (status.playing) {
+        hasPlayed = true;
+        setPositionSec(Math.min(status.currentTime, durationSec));
+      } else if (hasPlayed && !status.isBuffering && player.paused) {
+        // The system paused the player: a call, the background or unplugged headphones.
+        pause();
+        if (status.duration > 0 && status.currentTime >= status.duration - END_TOLERANCE_SEC)
+          setPositionSec(0);
+      } else if (status.isLoaded && !hasLoaded) startPlayer().catch(reportFailure);
     });
     playbackRef.current = { player, subscription };
     setIsPlaying(true);

@@ -85,6 +85,8 @@ export function useVoiceRecorder(saveRecording: (recording: Recording) => Promis
   });
 
   const readMeter = useEffectEvent(() => {
+    // When a call ends, iOS resumes every recorder, also one that the reader paused.
+    if (state === 'paused' && recorder.isRecording) recorder.pause();
     if (state !== 'recording') return;
     const { isRecording, durationMillis, metering } = recorder.getStatus();
     if (!isRecording || durationMillis >= MAX_RECORDING_MINUTES * MINUTE_MS) return save();

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { toSearchKey } from '@/domain/books/textKeys';
 import {
   NOTE_KINDS,
@@ -21,11 +21,12 @@ export const NEWEST_FIRST = [
 export function buildNoteCondition({ bookIds, kind, text }: NoteFilter): SQL | undefined {
   const words = text ? [...new Set(toSearchKey(text).split(' '))] : [];
   return and(
-    bookIds && isInList(noteEntries.bookId, bookIds),
+    // Unlike isInList's subquery, a list of values reaches the tables' indexes in aggregates too.
+    bookIds && inArray(noteEntries.bookId, bookIds),
     kind && eq(noteEntries.kind, kind),
     ...words.map(
       (word) => sql`(instr(${noteEntries.searchKey}, ${word}) > 0
-        or instr(${noteEntries.bookSearchKey}, ${word}) > 0)`,
+        or ${noteEntries.bookId} in (select books.id from books where instr(books.search_key, ${word}) > 0))`,
     ),
   );
 }

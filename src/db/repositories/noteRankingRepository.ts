@@ -47,19 +47,30 @@ export async function rankEntries(
     .from(noteEntries)
     .where(condition)
     .get();
-  const weightedMatches = statistics?.frequencies.flatMap((frequency, index) =>
-    frequency ? sql`${matches[index]} * ${Math.log(1 + statistics.entryCount / frequency)}` : [],
+  // Integer weights make equal scores compare equal.
+  const weights =
+    statistics?.frequencies.map(
+      (frequency) =>
+        frequency && Math.round(1000 * Math.log(1 + statistics.entryCount / frequency)),
+    ) ?? [];
+  const maxScore = weights.reduce((total, weight) => total + weight, 0);
+  if (maxScore === 0) return [];
+  const weightedMatches = weights.flatMap((weight, index) =>
+    weight ? sql`${matches[index]} * ${weight}` : [],
   );
-  if (!weightedMatches?.length) return [];
 
-  const score = sql<number>`(${sql.join(weightedMatches, sql` + `)})`;
-  return executor
-    .select({ kind, id, score, hasEveryTerm: sql`${and(...matches)}`.mapWith(Boolean) })
+  const score = sql<number>`(${sql.join(weightedMatches, sql` + `)})`.as('score');
+  // Filtering by score in SQL would compute it twice per row.
+  const rows = await executor
+    .select({ kind, id, createdAt, sequence, score })
     .from(noteEntries)
-    .where(and(condition, sql`${score} > 0`))
+    .where(condition)
     .orderBy(desc(score), ...NEWEST_FIRST)
     .limit(limit)
     .all();
+  return rows
+    .filter((row) => row.score > 0)
+    .map((row) => ({ ...row, hasEveryTerm: row.score === maxScore && !weights.includes(0) }));
 }
 
 /** Lists the books that have notes and share a word, or their whole title, with `question`. */

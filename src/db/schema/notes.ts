@@ -43,7 +43,6 @@ export const noteEntries = sqliteView('note_entries', {
   searchKey: text('search_key').notNull(),
   indexTerms: text('index_terms').notNull(),
   bookTitle: text('book_title').notNull(),
-  bookSearchKey: text('book_search_key').notNull(),
   /** The fields that are particular to `kind`. */
   fields: text('fields', { mode: 'json' }).$type<object>().notNull(),
 }).existing();

@@ -52,7 +52,7 @@ export function formatMarkdown(book: BookCredit, entries: NoteEntry[]): string {
       .filter((entry) => entry.kind === kind)
       .sort((left, right) => getSortPage(left) - getSortPage(right))
       .map(formatEntry);
-    return blocks.length ? [`## ${t(`notes.sections.${kind}`)}`, ...blocks] : [];
+    return blocks.length ? [`## ${t(`notes.filters.${kind}`)}`, ...blocks] : [];
   });
   const [title, authors] = [book.title, book.authors.join(', ')].map((text) =>
     escapeLine(collapseWhitespace(text)),

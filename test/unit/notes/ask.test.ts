@@ -135,10 +135,9 @@ describe('note selection', () => {
       ['Moby-Dick', 'Herman Melville', { rare: 'Ambergris', ...createNotes('', 120, 'The whale') }],
     ]);
     expect(listIds(await select({ question: 'whales and ambergris' }))).toEqual(['rare']);
-    const indexes = listIds(await select({ question: 'Summarise my notes' }))
-      .map(Number)
-      .filter(Number.isFinite);
-    expect(Math.max(...indexes) - Math.min(...indexes)).toBeGreaterThan(100);
+    expect(listIds(await select({ question: 'Summarise my notes' })).join()).toBe(
+      'rare,109,99,89,79,69,59,49,39,29,19,9',
+    );
   });
 
   test('a long note is cut to its relevant part, within the request limits', async () => {

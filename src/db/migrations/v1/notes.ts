@@ -1,7 +1,6 @@
 const selectEntries = (kind: string, table: string, fields: string) =>
   `SELECT '${kind}' AS kind, id, book_id, created_at, rowid AS sequence, search_key, index_terms,
     (SELECT title FROM books WHERE books.id = book_id) AS book_title,
-    (SELECT books.search_key FROM books WHERE books.id = book_id) AS book_search_key,
     json_object(${fields}) AS fields
   FROM ${table}`;
 
