@@ -16,8 +16,8 @@ import type { ScreenProps } from '@/navigation/routes';
 import { usePreferences } from '@/stores/preferences';
 import { GUTTER } from '@/theme/metrics';
 
-/** More than two screens of spines. */
-const PAGE_SIZE = 100;
+const LIST_PAGE_SIZE = 24;
+const SPINE_PAGE_SIZE = 90;
 
 export function ShelfScreen({ route }: ScreenProps<'Shelf'>) {
   // A link without a query string has no params.
@@ -30,7 +30,7 @@ export function ShelfScreen({ route }: ScreenProps<'Shelf'>) {
 
   const filter = { ...selectedFilter, shelf, text: useDebouncedText(text) };
   const sort = selectedSort === 'relevance' && !filter.text ? 'recent' : selectedSort;
-  const query = useBookListQuery(filter, sort, PAGE_SIZE);
+  const query = useBookListQuery(filter, sort, isList ? LIST_PAGE_SIZE : SPINE_PAGE_SIZE);
 
   function toggleLayout() {
     setIsList(!isList);

@@ -1,6 +1,6 @@
 import { parseIsbn } from '@hushleaf/contract/isbn';
 import { and, count, desc, eq, gt, gte, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
-import type { Book, Shelf } from '@/domain/books/book';
+import { type Book, type Shelf, SHELVES } from '@/domain/books/book';
 import type { BookFilter, BookSort } from '@/domain/books/bookFilter';
 import type { BookIdentity } from '@/domain/books/findOwnedBook';
 import { toSearchKey, toTagKey } from '@/domain/books/textKeys';
@@ -12,6 +12,10 @@ import { books } from '../schema/books';
 import { bookColumns } from './bookRepository';
 
 const ROW_ID = sql<number>`books.rowid`;
+/** The unary plus keeps SQLite on an index instead of fetching table rows by ID. */
+const UNINDEXED_ROW_ID = sql`+books.rowid`;
+/** Equals `display_rating`, a generated column that no index can cover. */
+const DISPLAY_RATING = sql`coalesce(${books.latestReadRating}, ${books.rating})`;
 
 function buildTextCondition(text: string): SQL | undefined {
   const isbn13 = parseIsbn(text);
@@ -20,18 +24,34 @@ function buildTextCondition(text: string): SQL | undefined {
   return and(...words.map((word) => sql`instr(${books.searchKey}, ${word}) > 0`));
 }
 
-function buildCondition(filter: BookFilter): SQL | undefined {
+function buildTagCondition(tag: string): SQL {
+  return sql`${UNINDEXED_ROW_ID} in (select tagged.rowid from book_tags
+    join books tagged on tagged.id = book_id where tag_key = ${toTagKey(tag)})`;
+}
+
+function buildCondition(filter: BookFilter, sort: BookSort = 'recent'): SQL | undefined {
   const { shelf, text, tag, format, rating } = filter;
-  const conditions = [
-    shelf && eq(books.shelf, shelf),
-    text && buildTextCondition(text),
-    tag && sql`books.id in (select book_id from book_tags where tag_key = ${toTagKey(tag)})`,
+  const attributeConditions = [
     format && eq(books.format, format),
-    rating === 'unrated' ? isNull(books.displayRating) : rating && gte(books.displayRating, rating),
+    rating === 'unrated' ? isNull(DISPLAY_RATING) : rating && gte(DISPLAY_RATING, rating),
     filter.isReread && sql`${books.finishedReadCount} + (${books.shelf} = 'reading') > 1`,
     filter.hasAbandonedRead && gt(books.abandonedReadCount, 0),
   ];
-  return and(...conditions.map((condition) => condition || undefined));
+  const attributeCondition = and(...attributeConditions.map((condition) => condition || undefined));
+  const textCondition = text ? buildTextCondition(text) : undefined;
+  // Every index starts with the shelf; naming all shelves lets SQLite stop each at the limit.
+  const shelfCondition = inArray(books.shelf, shelf ? [shelf] : SHELVES);
+  // A condition that the sort's index does not cover runs on its own index, not on table rows.
+  const applyCondition = (condition: SQL | undefined, coveringSorts: BookSort[]) =>
+    !condition || coveringSorts.includes(sort)
+      ? condition
+      : sql`${UNINDEXED_ROW_ID} in (select books.rowid from books where ${and(shelfCondition, condition)})`;
+  return and(
+    shelfCondition,
+    tag ? buildTagCondition(tag) : undefined,
+    applyCondition(textCondition, ['relevance', 'recent']),
+    applyCondition(attributeCondition, ['rating', 'finishDate']),
+  );
 }
 
 /** Ranks titles that start with the words of `text`, then whole words, then word prefixes. */
@@ -46,15 +66,16 @@ function buildRelevanceOrder(text: string): SQL {
 
 /** The order is total, so pages neither repeat nor skip a book. Missing values come last. */
 function buildOrder({ text }: BookFilter, sort: BookSort) {
-  const leadingTerms = {
-    relevance: text ? [buildRelevanceOrder(text)] : [],
-    recent: [],
+  const recentOrder = [desc(books.lastActivityAt), books.searchKey];
+  const terms = {
+    relevance: text ? [buildRelevanceOrder(text), ...recentOrder] : recentOrder,
+    recent: recentOrder,
     title: [books.titleSortKey],
     author: [books.authorSortKey, books.titleSortKey],
-    rating: [desc(books.displayRating)],
-    finishDate: [desc(books.lastFinishedAt), desc(sql`${books.finishedReadCount} > 0`)],
+    rating: [desc(DISPLAY_RATING), desc(books.lastActivityAt)],
+    finishDate: [books.lastFinishedAt, books.finishedReadCount, books.lastActivityAt].map(desc),
   }[sort];
-  return [...leadingTerms, desc(books.lastActivityAt), books.searchKey, ROW_ID];
+  return [...terms, ROW_ID];
 }
 
 export function listBooks(
@@ -68,7 +89,7 @@ export function listBooks(
   const pageRowIds = executor
     .select({ rowId: ROW_ID })
     .from(books)
-    .where(buildCondition(filter))
+    .where(buildCondition(filter, sort))
     .orderBy(...order)
     .limit(limit)
     .offset(offset);

@@ -3,6 +3,7 @@ import { AppError } from '@/domain/appError';
 import { BOOK_SORTS } from '@/domain/books/bookFilter';
 import { createFakeDevice } from '../../../dev/fakes/device';
 import { createMemoryState } from '../../../dev/fakes/state';
+import { openNodeConnection } from '../../../dev/node/sqlite';
 import { createLibraryBuilder } from '../../../dev/sample/libraryBuilder';
 import { findInvariantViolations } from '../../support/invariants';
 import { createTestApp } from '../../support/testApp';
@@ -193,6 +194,30 @@ describe('listing books', () => {
       expect(pages.flat().map((book) => book.id)).toEqual(
         builder.records.books.map((book) => book.id),
       );
+    }
+  });
+
+  it('selects a page from indexes alone, for every sort and filter', async () => {
+    const connection = openNodeConnection();
+    const queryRows = vi.fn(connection.queryRows);
+    const app = await createTestApp({ connection: { queryRows } });
+    const filters = [
+      {},
+      { shelf: 'finished', text: 'a' },
+      { text: 'a', tag: 'b', format: 'audio', rating: 8, isReread: true, hasAbandonedRead: true },
+    ];
+    for (const sort of BOOK_SORTS) {
+      for (const filter of filters) {
+        await app.services.library.listBooks(filter, sort, { offset: 0, limit: 10 });
+        const [statement, params] = queryRows.mock.lastCall;
+        const plan = await connection.queryRows(`explain query plan ${statement}`, params);
+        expect(
+          plan
+            .map((row) => row[3])
+            .filter((step) => /^(SCAN|SEARCH) (books|tagged) (?!USING COVERING)/.test(`${step} `)),
+          `${sort} ${JSON.stringify(filter)}`,
+        ).toEqual(['SEARCH books USING INTEGER PRIMARY KEY (rowid=?)']);
+      }
     }
   });
 

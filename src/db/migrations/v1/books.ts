@@ -29,6 +29,11 @@ export const bookStatements = [
   ) STRICT`,
   // With search_key in the index, a search reads only the table rows that it returns.
   `CREATE INDEX books_by_activity ON books (shelf, last_activity_at DESC, search_key)`,
+  `CREATE INDEX books_by_title ON books (shelf, title_sort_key)`,
+  `CREATE INDEX books_by_author ON books (shelf, author_sort_key, title_sort_key)`,
+  // Covers the other sorts and filters.
+  `CREATE INDEX books_by_history ON books (shelf, last_finished_at DESC, finished_read_count DESC,
+    last_activity_at DESC, latest_read_rating, rating, abandoned_read_count, format)`,
   `CREATE INDEX books_by_isbn ON books (isbn13) WHERE isbn13 IS NOT NULL`,
   `CREATE INDEX books_by_match_key ON books (match_key)`,
   `CREATE INDEX books_pending_lookup ON books (last_activity_at) WHERE is_lookup_pending = 1`,
