@@ -54,9 +54,9 @@ async function listImportedBooks(executor: Executor) {
 
 async function describeCsvImport(executor: Executor, plan: CsvPlan) {
   const { addedRows, mergedRows, duplicateRows, skippedRows, warningRows } = plan;
-  const misalignedRows = listRowNumbers(
-    skippedRows.filter((row) => row.skipReason === 'misaligned'),
-  );
+  const otherSkippedRows = skippedRows
+    .filter((row) => row.skipReason !== 'missingTitle')
+    .map((row) => ({ row: row.rowNumber, reason: row.skipReason }));
   const warnings = warningRows.flatMap((row) =>
     row.warnings
       .filter((warning) => warning !== 'date')
@@ -93,7 +93,7 @@ async function describeCsvImport(executor: Executor, plan: CsvPlan) {
       unreadableDateRows: listRowNumbers(
         warningRows.filter((row) => row.warnings.includes('date')),
       ),
-      ...(misalignedRows.length > 0 && { misalignedRows }),
+      ...(otherSkippedRows.length > 0 && { otherSkippedRows }),
       ...(warnings.length > 0 && { warnings }),
     },
   };

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import Papa from 'papaparse';
 
 const WORDS =
@@ -92,20 +93,22 @@ export function generateGoodreadsCsv(rowCount) {
   );
 }
 
-/** Generates highlights of one book. Neighbours share a location, and every eighth was resized. */
+/** Generates about six highlights a day in one book. Neighbours share a location; every eighth was resized. */
 export function generateClippingsText(highlightCount) {
   const { getInteger, getWords } = createGenerator(2);
   let location = 0;
   let text = '';
+  let epochMs = Date.UTC(2000, 0);
   return createClippingsText(
     Array.from({ length: highlightCount }, (_, index) => {
       const isResized = index % 8 === 7;
+      epochMs += 1_000 * getInteger(8 * 3_600);
       if (!isResized) location += 2;
       text = isResized ? `${text} ${getWords(4)}` : `${getWords(8 + getInteger(40))} ${index}.`;
       return {
         text,
         position: `page ${1 + (location >> 4)} | Location ${location}-${location + 2}`,
-        time: `March ${1 + getInteger(28)}, 2024 ${1 + getInteger(12)}:${10 + getInteger(50)}:07 PM`,
+        time: dayjs(epochMs).format('MMMM D, YYYY h:mm:ss A'),
       };
     }),
   );

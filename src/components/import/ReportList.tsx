@@ -48,7 +48,7 @@ export function ReportList<Item>({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingHorizontal: GUTTER },
+  content: { paddingLeft: GUTTER, paddingRight: GUTTER },
   header: { gap: 12, paddingTop: 4 },
   footer: { paddingVertical: 12 },
 });

@@ -12,5 +12,9 @@ export function decodeText(bytes: Uint8Array): string {
     throw new AppError('notUtf8', {}, { cause });
   }
   if (text.includes('\0')) throw new AppError('notUtf8');
+  return normalizeText(text);
+}
+
+export function normalizeText(text: string): string {
   return text.replace(/\ufeff/g, '').replace(/\r\n?/g, '\n');
 }

@@ -102,10 +102,8 @@ export const imports = {
     skipped: 'No row had to be skipped.',
     warning: 'Every row could be read.',
   },
-  warningCount_one:
-    '{{count, number}} row has a detail that can’t be read. The rest of it is kept.',
-  warningCount_other:
-    '{{count, number}} rows have details that can’t be read. The rest of each is kept.',
+  warningCount_one: '{{count, number}} row has a detail that can’t be read. The rest is kept.',
+  warningCount_other: '{{count, number}} rows have details that can’t be read. The rest is kept.',
   showRows_one: 'Show the row',
   showRows_other: 'Show the rows',
   row: 'Row {{row}}',
@@ -116,6 +114,7 @@ export const imports = {
   duplicateReasonWithTitle: 'Already in your library as “{{title}}”',
   rowSkipReasons: {
     missingTitle: 'It has no title',
+    notABook: 'It’s a total or a divider, not a book',
     misaligned: 'Its cells don’t line up with the column names',
   },
   rowWarnings: {
@@ -138,11 +137,11 @@ export const imports = {
   noteCount_other: '{{count, number}} notes',
   nothingNew: 'Nothing new',
   inLibrary: 'In your library',
-  newOnShelf: 'New book on {{shelf}}',
+  newOnShelf: 'New book · {{shelf}}',
   attachedTo: 'Attached to {{title}}',
   titleSkipped: 'Skipped',
   choiceSubtitle: 'Where should its quotes and notes go?',
-  addToShelf: 'Add to {{shelf}}',
+  addToShelf: 'Add to “{{shelf}}”',
   attachToBook: 'Attach to a book in my library',
   skipTitle: 'Skip this book',
   attachTitle: 'Attach to a book',

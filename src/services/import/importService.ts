@@ -44,6 +44,16 @@ function assertFileSize(byteCount: number): void {
     throw new AppError('importTooLarge', { limit: MAX_FILE_MEGABYTES });
 }
 
+/**
+ * Returns a generator of ascending UUIDs that share the first 90 random bits of `randomId`. With
+ * random IDs each batch would change pages throughout every index, and large imports would slow down.
+ */
+function createIdSequence(randomId: string): () => string {
+  const prefix = randomId.slice(0, -8);
+  let counter = 0;
+  return () => prefix + (counter++).toString(16).padStart(8, '0');
+}
+
 async function createPlan(
   executor: Executor,
   file: ImportFile,
@@ -108,7 +118,11 @@ export function createImportService(
     /** Plans again, as the library may have changed since the preview, and writes in the same transaction. */
     async commitImport(file: ImportFile, options: CommitOptions): Promise<ImportPlan> {
       const checkpoint = createCheckpoint(options);
-      const context = { createId, now: clock.now(), isLookupAllowed: options.isLookupAllowed };
+      const context = {
+        createId: createIdSequence(createId()),
+        now: clock.now(),
+        isLookupAllowed: options.isLookupAllowed,
+      };
       const committedPlan = await database.write(async (executor) => {
         const plan = await createPlan(
           executor,

@@ -1,8 +1,9 @@
 import { collapseWhitespace } from '../../books/textKeys';
 import { ITEMS_PER_STEP, type Steps } from '../../steps';
-import { type ClippingMetadata, parseMetadataLine } from './metadataLine';
+import { memoizeLastCall } from './memoizeLastCall';
+import { type ClippingMetadata, createMetadataParser } from './metadataLine';
 
-const SEPARATOR_PATTERN = /(?:^|\n)={10}[^\S\n]*(?=\n|$)/g;
+const SEPARATOR_PATTERN = /={10}[^\S\n]*(?:\n|$)/y;
 const METADATA_LINE_PATTERN = /(?:^|\n)[-–][^\S\n][^\n|]*\|[^\n]*/;
 const LIMIT_MESSAGE_PATTERN = /^<[^<>=/]{10,}>$/;
 const LIMIT_KEYWORD_PATTERN = /clipping limit|上限/i;
@@ -33,6 +34,7 @@ function removeLimitMessage(body: string): string {
 function parseEntry(
   block: string,
   collapseTitle: (text: string) => string,
+  parseMetadataLine: (line: string) => ClippingMetadata | null,
 ): Clipping | EntrySkipReason {
   const match = METADATA_LINE_PATTERN.exec(block);
   if (!match) return 'unreadable';
@@ -54,6 +56,17 @@ function parseEntry(
   };
 }
 
+/** Finds the next separator line from `offset`. The last entry may end without one. */
+function findSeparator(text: string, offset: number): { start: number; end: number } {
+  for (let start = text.indexOf('=', offset); start >= 0; start = text.indexOf('=', start + 1)) {
+    SEPARATOR_PATTERN.lastIndex = start;
+    if ((start === 0 || text[start - 1] === '\n') && SEPARATOR_PATTERN.test(text)) {
+      return { start, end: SEPARATOR_PATTERN.lastIndex };
+    }
+  }
+  return { start: text.length, end: text.length };
+}
+
 /** Parses the decoded text of a Kindle's "My Clippings.txt". */
 export function* parseClippings(text: string): Steps<ClippingsFile> {
   const file: ClippingsFile = {
@@ -63,21 +76,16 @@ export function* parseClippings(text: string): Steps<ClippingsFile> {
     skipCounts: { unreadable: 0, bookmark: 0, empty: 0, clippingLimit: 0 },
   };
   // Consecutive entries usually have the same title, and then share one string.
-  let lastTitle = { text: '', collapsed: '' };
-  function collapseTitle(titleText: string): string {
-    if (titleText !== lastTitle.text)
-      lastTitle = { text: titleText, collapsed: collapseWhitespace(titleText) };
-    return lastTitle.collapsed;
-  }
+  const collapseTitle = memoizeLastCall(collapseWhitespace);
+  const parseMetadataLine = createMetadataParser();
 
   for (let offset = 0, blockCount = 1; offset < text.length; blockCount++) {
-    SEPARATOR_PATTERN.lastIndex = offset;
-    const separator = SEPARATOR_PATTERN.exec(text);
-    const block = text.slice(offset, separator?.index).trim();
-    offset = separator ? SEPARATOR_PATTERN.lastIndex : text.length;
+    const separator = findSeparator(text, offset);
+    const block = text.slice(offset, separator.start).trim();
+    offset = separator.end;
     if (blockCount % ITEMS_PER_STEP === 0) yield offset / text.length;
     if (!block) continue;
-    const entry = parseEntry(block, collapseTitle);
+    const entry = parseEntry(block, collapseTitle, parseMetadataLine);
     file.entryCount++;
     if (typeof entry === 'string') file.skipCounts[entry]++;
     else file.clippings.push(entry);

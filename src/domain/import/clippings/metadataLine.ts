@@ -1,5 +1,6 @@
 import { collapseWhitespace } from '../../books/textKeys';
 import { createDate, expandYear, getMonthNumber } from '../calendar';
+import { memoizeLastCall } from './memoizeLastCall';
 
 /** Both ends are included. */
 export interface NumberRange {
@@ -24,21 +25,27 @@ const KIND_PATTERNS = [
   ['note', /note|notiz|nota|notitie|заметка|笔记|メモ/],
   [
     'highlight',
-    /highlight|markierung|subrayado|surlignement|evidenziazione|destaque|выделенный отрывок|标注|ハイライト/,
+    /highlight|markierung|subrayado|surlignement|evidenziazione|destaque|выделенный\s+отрывок|标注|ハイライト/,
   ],
 ] as const;
-const RANGE = /(\d{1,9})(?:(?:[-–]| t\/m )#?(\d{1,9}))?/.source;
-const PAGE_PATTERN = new RegExp(`(?:page|seite|p[aá]gina|странице) ${RANGE}`);
-const PAGE_SUFFIX_PATTERN = new RegExp(`${RANGE} ?(?:页|ページ)`);
+const RANGE = /(\d{1,9})(?:(?:[-–]|\s+t\/m\s+)#?(\d{1,9}))?/.source;
+const PAGE_PATTERN = new RegExp(`(?:page|seite|p[aá]gina|странице)\\s+${RANGE}`);
+const PAGE_SUFFIX_PATTERN = new RegExp(`${RANGE}\\s*(?:页|ページ)`);
 const LOCATION_PATTERN = new RegExp(
-  `(?:location|loc\\.|position|posición|emplacement|posizione|posição|locatie|мест[ео]|位置 ?(?:#|no\\.)) ?${RANGE}`,
+  `(?:location|loc\\.|position|posición|emplacement|posizione|posição|locatie|мест[ео]|位置\\s*(?:#|no\\.))\\s*${RANGE}`,
 );
-const TIME = String.raw`(\d\d?):(\d\d)(?::(\d\d))?(?: ?([ap])\.? ?m\b)?`;
-const DAY_FIRST_PATTERN = new RegExp(
-  String.raw` (\d\d?)\.? (?:de )?([^\d ]+) (?:de )?(\d{4}|\d\d)\D+${TIME}`,
-);
-const MONTH_FIRST_PATTERN = new RegExp(String.raw` ([a-z]+) (\d\d?), (\d{4}|\d\d)\D+${TIME}`);
-const NUMERIC_PATTERN = new RegExp(`(\\d{4})年(\\d\\d?)月(\\d\\d?)日\\D*${TIME}`);
+const TIME_PATTERN = /(\d\d?):(\d\d)(?::(\d\d))?(?:\s*([aApP])\.?\s*[mM]\b)?/;
+const DAY_FIRST_PATTERN = / (\d\d?)\.? (?:de )?([^\d ]+) (?:de )?(\d{4}|\d\d)\D*$/;
+const MONTH_FIRST_PATTERN = / ([a-z]+) (\d\d?), (\d{4}|\d\d)\D*$/;
+const NUMERIC_PATTERN = /(\d{4})年(\d\d?)月(\d\d?)日/;
+
+/** What a timestamp says before its time. Chinese and Japanese put AM or PM there. */
+interface DateFields {
+  year: number;
+  month: number;
+  day: number;
+  meridiem: 'a' | 'p' | undefined;
+}
 
 /** An end with fewer digits than the start is abbreviated: "1298-02" is 1298 to 1302. */
 function toRange(match: RegExpExecArray | null): NumberRange | null {
@@ -55,45 +62,54 @@ function toRange(match: RegExpExecArray | null): NumberRange | null {
   return { start, end: Math.max(start, end) };
 }
 
-/** Groups 4 to 7 of `match` are those of `TIME`. */
-function toEpochMs(
-  match: RegExpExecArray,
-  yearDigits = '',
-  month: number,
-  day: number,
-): number | null {
-  const year = expandYear(yearDigits);
-  const isAfternoon = match[7] === 'p' || /下午|午後/.test(match.input);
-  const isMorning = match[7] === 'a' || /上午|午前/.test(match.input);
-  const clockHour = Number(match[4]);
-  const hour = isAfternoon || isMorning ? (clockHour % 12) + (isAfternoon ? 12 : 0) : clockHour;
-  const minute = Number(match[5]);
-  const second = Number(match[6] ?? 0);
-  const isValid = createDate(year, month, day) && clockHour < 24 && minute < 60 && second < 60;
-  return isValid ? new Date(year, month - 1, day, hour, minute, second).getTime() : null;
-}
-
-/** The timestamp is local time. Its weekday and zone name are ignored. */
-function parseTimestamp(text: string): number | null {
+function parseDateFields(dateText: string): DateFields | null {
+  const text = collapseWhitespace(dateText).toLowerCase();
+  const meridiem = /下午|午後/.test(text) ? 'p' : /上午|午前/.test(text) ? 'a' : undefined;
+  function createFields(yearDigits = '', month: number, day: number): DateFields | null {
+    const year = expandYear(yearDigits);
+    return createDate(year, month, day) ? { year, month, day, meridiem } : null;
+  }
   let match = MONTH_FIRST_PATTERN.exec(text);
-  if (match) return toEpochMs(match, match[3], getMonthNumber(match[1] ?? ''), Number(match[2]));
+  if (match) return createFields(match[3], getMonthNumber(match[1] ?? ''), Number(match[2]));
   match = DAY_FIRST_PATTERN.exec(text);
-  if (match) return toEpochMs(match, match[3], getMonthNumber(match[2] ?? ''), Number(match[1]));
+  if (match) return createFields(match[3], getMonthNumber(match[2] ?? ''), Number(match[1]));
   match = NUMERIC_PATTERN.exec(text);
-  return match && toEpochMs(match, match[1], Number(match[2]), Number(match[3]));
+  return match && createFields(match[1], Number(match[2]), Number(match[3]));
 }
 
-/** Returns null if `line` names no known kind of entry. */
-export function parseMetadataLine(line: string): ClippingMetadata | null {
-  const text = collapseWhitespace(line).toLowerCase();
-  const separatorIndex = text.lastIndexOf('|');
-  const description = text.slice(0, separatorIndex);
-  const kind = KIND_PATTERNS.find(([, pattern]) => pattern.test(description))?.[0];
-  if (!kind) return null;
-  return {
-    kind,
-    pages: toRange(PAGE_PATTERN.exec(description) ?? PAGE_SUFFIX_PATTERN.exec(description)),
-    locations: toRange(LOCATION_PATTERN.exec(description)),
-    createdAt: parseTimestamp(text.slice(separatorIndex + 1)),
+/** `time` is a match of `TIME_PATTERN`, in local time. */
+function toEpochMs(date: DateFields, time: RegExpExecArray): number | null {
+  const meridiem = time[4]?.toLowerCase() ?? date.meridiem;
+  const clockHour = Number(time[1]);
+  const hour = meridiem ? (clockHour % 12) + (meridiem === 'p' ? 12 : 0) : clockHour;
+  const minute = Number(time[2]);
+  const second = Number(time[3] ?? 0);
+  if (clockHour > 23 || minute > 59 || second > 59) return null;
+  return new Date(date.year, date.month - 1, date.day, hour, minute, second).getTime();
+}
+
+/** Returns a parser for the metadata lines of one file. It gives null for an unknown kind of entry. */
+export function createMetadataParser(): (line: string) => ClippingMetadata | null {
+  // The file is chronological, so consecutive entries usually have the same date.
+  const parseDate = memoizeLastCall(parseDateFields);
+
+  function parseTimestamp(text: string): number | null {
+    const time = TIME_PATTERN.exec(text);
+    if (!time) return null;
+    const date = parseDate(text.slice(0, time.index));
+    return date && toEpochMs(date, time);
+  }
+
+  return (line) => {
+    const separatorIndex = line.lastIndexOf('|');
+    const description = line.slice(0, separatorIndex).toLowerCase();
+    const kind = KIND_PATTERNS.find((entry) => entry[1].test(description))?.[0];
+    if (!kind) return null;
+    return {
+      kind,
+      pages: toRange(PAGE_PATTERN.exec(description) ?? PAGE_SUFFIX_PATTERN.exec(description)),
+      locations: toRange(LOCATION_PATTERN.exec(description)),
+      createdAt: parseTimestamp(line.slice(separatorIndex + 1)),
+    };
   };
 }

@@ -30,11 +30,13 @@ import {
 
 const MAX_READ_COUNT = 999;
 const MAX_YEAR = 9_999;
+/** The label of a totals row, or a rule drawn with punctuation. */
+const FOOTER_LABEL_PATTERN = /^((grand |sub)?totals?|sum|average|count):?$|^[^\p{L}\p{N}]+$/iu;
 
 /** A part of a row that could not be read. The rest of the row is imported. */
 export type RowWarning =
   'date' | 'rating' | 'pageCount' | 'readCount' | 'readHistory' | 'truncated';
-export type RowSkipReason = 'missingTitle' | 'misaligned';
+export type RowSkipReason = 'missingTitle' | 'misaligned' | 'notABook';
 
 export interface BookRow {
   rowNumber: number;
@@ -59,6 +61,13 @@ function parseTags(cells: CsvCells, format: CsvFormat): string[] {
   const tags =
     format === 'hushleaf' ? parseQuotedList(cells.tags) : splitList(cells.tags).filter(isTag);
   return isTag(cells.status) ? [...tags, cells.status] : tags;
+}
+
+function findSkipReason({ cells, hasExtraCells }: CsvRow): RowSkipReason | null {
+  if (!cells.title) return 'missingTitle';
+  if (!cells.author && !cells.status && FOOTER_LABEL_PATTERN.test(cells.title)) return 'notABook';
+  // An unquoted delimiter shifts every later cell, which puts another value in the status column.
+  return hasExtraCells && !findRowStatus(cells.status) ? 'misaligned' : null;
 }
 
 function parseBookRow(row: CsvRow, csvFormat: CsvFormat, dateOrder: DateOrder): BookRow {
@@ -119,14 +128,12 @@ function parseBookRow(row: CsvRow, csvFormat: CsvFormat, dateOrder: DateOrder): 
   const latestFinishedRead = book.reads.findLast((read) => read.status === 'finished');
   if (latestFinishedRead && !cells.readHistory) latestFinishedRead.rating = book.rating;
 
-  // An unquoted delimiter shifts every later cell, which puts another value in the status column.
-  const isMisaligned = row.hasExtraCells && !status;
   return {
     rowNumber: row.rowNumber,
     book,
     matchKey: toMatchKey(book),
     seriesKey: toSeriesKey(book.title),
-    skipReason: !book.title ? 'missingTitle' : isMisaligned ? 'misaligned' : null,
+    skipReason: findSkipReason(row),
     warnings,
   };
 }

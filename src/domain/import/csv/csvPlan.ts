@@ -57,7 +57,6 @@ function createBookIndex<Value>(multiVolumeKeys: Set<string>) {
   };
 }
 
-/** @throws AppError `tooManyReads` */
 function mergeBooks(group: RowGroup): ImportedBook {
   const [{ book: first, rowNumber }] = group;
   const books = group.map((row) => row.book);
@@ -68,8 +67,6 @@ function mergeBooks(group: RowGroup): ImportedBook {
   const reads = sortReads(
     allReads.filter((read) => read.status !== 'active' || read === activeRead),
   );
-  if (reads.length > MAX_READS_PER_BOOK)
-    throw new AppError('tooManyReads', { row: rowNumber, limit: MAX_READS_PER_BOOK });
   return {
     ...first,
     isbn13: findFirstValue('isbn13'),
@@ -85,6 +82,7 @@ function mergeBooks(group: RowGroup): ImportedBook {
   };
 }
 
+/** @throws AppError `tooManyReads` */
 export function* planCsvImport({ format, rows }: CsvFile, library: LibraryBook[]): Steps<CsvPlan> {
   const usableRows = rows.filter((row) => !row.skipReason);
   const libraryEntries = library.map((book) => ({
@@ -126,5 +124,7 @@ export function* planCsvImport({ format, rows }: CsvFile, library: LibraryBook[]
     else plan.addedRows.push(group.length > 1 ? { ...row, book: mergeBooks(group) } : row);
   }
   yield* scaleSteps(forEachInSteps(groupedRows, classifyRow), 0.7, 1);
+  const row = plan.addedRows.find(({ book }) => book.reads.length > MAX_READS_PER_BOOK)?.rowNumber;
+  if (row) throw new AppError('tooManyReads', { row, limit: MAX_READS_PER_BOOK });
   return plan;
 }

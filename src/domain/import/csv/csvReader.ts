@@ -18,21 +18,30 @@ export class CsvReader {
 
   /** Index of the next delimiter. It is kept so that rows without one do not repeat the search. */
   private delimiterIndex = -1;
+  /** Reused, so that each record allocates one array of its exact size. */
+  private readonly cells: string[] = [];
 
   /**
    * Returns the untrimmed cells of the next record, or null at the end of the text.
    * @throws AppError `unclosedQuote`
    */
   readRow(): string[] | null {
-    const { text, delimiter } = this;
+    const { text, delimiter, cells } = this;
+    const delimiterCode = delimiter.charCodeAt(0);
     let { offset, delimiterIndex } = this;
     if (offset >= text.length) return null;
     const row = ++this.rowNumber;
-    const cells: string[] = [];
+    let cellCount = 0;
     let lineEnd = -1;
     for (;;) {
       let end: number;
-      if (text.charCodeAt(offset) === QUOTE_CODE) {
+      const firstCode = text.charCodeAt(offset);
+      if (firstCode === delimiterCode) {
+        cells[cellCount++] = '';
+        offset++;
+        continue;
+      }
+      if (firstCode === QUOTE_CODE) {
         let cell = '';
         for (;;) {
           end = text.indexOf('"', offset + 1) + 1;
@@ -41,20 +50,20 @@ export class CsvReader {
           cell += text.slice(offset + 1, end);
           offset = end;
         }
-        cells.push(cell + text.slice(offset + 1, end - 1));
+        cells[cellCount++] = cell + text.slice(offset + 1, end - 1);
       } else {
         if (delimiterIndex < offset) delimiterIndex = findEnd(text, delimiter, offset);
         if (lineEnd < offset) lineEnd = findEnd(text, '\n', offset);
         end = delimiterIndex < lineEnd ? delimiterIndex : lineEnd;
-        cells.push(text.slice(offset, end));
+        cells[cellCount++] = text.slice(offset, end);
       }
       offset = end + 1;
       if (end === text.length || text.charCodeAt(end) === LINE_FEED_CODE) break;
-      if (text[end] !== delimiter) throw new AppError('unclosedQuote', { row });
+      if (text.charCodeAt(end) !== delimiterCode) throw new AppError('unclosedQuote', { row });
     }
     this.offset = offset;
     this.delimiterIndex = delimiterIndex;
-    return cells;
+    return cells.slice(0, cellCount);
   }
 }
 

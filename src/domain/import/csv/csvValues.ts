@@ -1,8 +1,9 @@
 import { parseIsbn } from '@hushleaf/contract/isbn';
 import type { BookFormat } from '../../books/book';
 import { collapseWhitespace, isNameSuffix } from '../../books/textKeys';
-import { parseWholeNumber } from '../../numbers';
+import { normalizeDigits, parseWholeNumber } from '../../numbers';
 
+const DECIMAL_PATTERN = /^\d*([.,]\d+)?(e[+-]?\d+)?$/i;
 const LINE_BREAK_TAG_PATTERN = /<\/?br\b[^<>]*>|<\/(?:p|div|li|blockquote|h[1-6])\s*>/gi;
 const TAG_PATTERN = /<\/?[a-zA-Z][^<>]*>/g;
 const ENTITY_PATTERN = /&(?:(amp|lt|gt|quot|apos|nbsp)|#(\d{1,7}|[xX][\da-fA-F]{1,6}));/g;
@@ -17,7 +18,8 @@ const NAMED_ENTITIES: Record<string, string> = {
 
 /** Parses a number with a decimal point or comma. An empty cell is 0; any other text is null. */
 export function parseDecimal(cell: string, maxValue: number): number | null {
-  const value = /^\d*([.,]\d+)?$/.test(cell) ? Number(cell.replace(',', '.')) : Infinity;
+  const text = cell && normalizeDigits(cell);
+  const value = DECIMAL_PATTERN.test(text) ? Number(text.replace(',', '.')) : Infinity;
   return value <= maxValue ? value : null;
 }
 

@@ -1,0 +1,312 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { describe, expect, test } from 'vitest';
+import { parseClippings } from '@/domain/import/clippings/clippingsParser';
+import { createMetadataParser } from '@/domain/import/clippings/metadataLine';
+import { findSupersededIndexes } from '@/domain/import/clippings/supersededHighlights';
+import { parseTitleLine } from '@/domain/import/clippings/titleLine';
+import { parseDate, parseDateRanges } from '@/domain/import/csv/csvDates';
+import { CsvReader } from '@/domain/import/csv/csvReader';
+import { convertHtmlToText, parseInteger, splitNames } from '@/domain/import/csv/csvValues';
+import { normalizeText } from '@/domain/import/decodeText';
+import { parseImportFile } from '@/domain/import/importFile';
+import {
+  createClippingsText,
+  createGoodreadsCsv,
+  createStoryGraphCsv,
+} from '../../support/importFiles';
+
+function completeSteps(steps) {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+const parseFile = (text) => completeSteps(parseImportFile(normalizeText(text)));
+const listReads = (text) =>
+  parseFile(text).rows[0].book.reads.map(
+    (read) => `${read.status} ${read.startedAt ?? ''}..${read.endedAt ?? ''}`,
+  );
+
+function readAllRows(text, delimiter = ',') {
+  const reader = new CsvReader(text, delimiter);
+  const rows = [];
+  for (let row = reader.readRow(); row; row = reader.readRow()) rows.push(row);
+  return rows;
+}
+
+describe('CSV reader', () => {
+  test('agrees with papaparse on valid input', () => {
+    const cell = fc.string({ unit: fc.constantFrom(...'ab ,;\t"\n\'=é猫😀'), maxLength: 6 });
+    const table = fc.array(fc.array(cell, { minLength: 2, maxLength: 5 }), { minLength: 1 });
+    fc.assert(
+      fc.property(
+        table,
+        fc.constantFrom(',', ';', '\t'),
+        fc.boolean(),
+        (rows, delimiter, quotes) => {
+          const text = Papa.unparse(rows, { delimiter, quotes, newline: '\n' });
+          const expected = Papa.parse(text, { delimiter, newline: '\n' }).data;
+          expect(readAllRows(text, delimiter)).toEqual(expected);
+          expect(readAllRows(`${text}\n`, delimiter)).toEqual(expected);
+        },
+      ),
+      { seed: 1, numRuns: 1_000 },
+    );
+  });
+
+  test('a quote opens a field only as its first character', () => {
+    expect(readAllRows('6" ruler,="01"')).toEqual([['6" ruler', '="01"']]);
+  });
+
+  test.each(['"a\nb"\n\n"c', '"a\nb"\n\n"c"d', '"a\nb"\n\n"c""'])(
+    'names the row of the bad quote in %j',
+    (text) => {
+      expect(() => readAllRows(text)).toThrow('unclosedQuote {"row":3}');
+    },
+  );
+});
+
+describe('CSV values', () => {
+  test('reads each spelling of a date', () => {
+    const spellings = [
+      '2024/03/17',
+      '2024-3-17',
+      '2024.03.17',
+      '20240317',
+      '2024年3月17日',
+      '17/3/24',
+      '17.03.2024',
+      '17-03-2024',
+      '17-Mar-24',
+      '17 March 2024',
+      'Mar 17, 2024',
+      'Sunday, March 17th, 2024',
+      'Sun 17 Mar 2024',
+      '17. März 2024',
+      '17 de marzo de 2024',
+      '2024-03-17 00:00:00',
+      '2024-03-17T23:30:00.000-05:00',
+      '17/03/2024 9:05\u202fPM',
+    ];
+    for (const spelling of spellings)
+      expect(parseDate(spelling, 'dayFirst'), spelling).toBe('2024-03-17');
+    for (const spelling of ['2021/07', 'Jul-21', 'July 2021'])
+      expect(parseDate(spelling, 'dayFirst'), spelling).toBe('2021-07-01');
+    expect(parseDate('1/2/70', 'monthFirst')).toBe('1970-01-02');
+    for (const text of [
+      '########',
+      '2023/02/29',
+      '2023/13/01',
+      '45368',
+      '0000',
+      'soon 2024',
+      '17 jui 2024',
+    ]) {
+      expect(parseDate(text, 'dayFirst'), text).toBeNull();
+    }
+  });
+
+  test('splits ranges whose dates contain hyphens or commas', () => {
+    const range = { start: '2024-01-28', end: '2024-02-20' };
+    expect(
+      parseDateRanges('2024-01-28-2024-02-20, Jan 28, 2024 – Feb 20, 2024, ?, 2016', 'dayFirst'),
+    ).toEqual([range, range, null, { start: null, end: '2016-01-01' }]);
+  });
+
+  test.each([
+    [['3/4/24', '13/4/24 0:00'], '2024-04-03'],
+    [['3/4/24', '4/13/24'], '2024-03-04'],
+    [['4/4/24', '2024/05/06'], '2024-04-04'],
+    [['3/4/24', '13/4/24', '4/13/24'], 'dateOrder'],
+    [['3/4/24', '31/2/24'], 'dateOrder'],
+  ])('decides the day and month order of %j', (dates, expected) => {
+    const file = parseFile(createGoodreadsCsv(dates.map((date) => ({ 'Date Added': date }))));
+    expect(file.prompt ?? file.rows[0].book.addedOn).toBe(expected);
+  });
+
+  test('reads integers as spreadsheets format them', () => {
+    for (const text of [
+      '1225',
+      '1,225',
+      '1.225',
+      '1\u202f225',
+      '1’225',
+      '1225.0',
+      '1,225.00',
+      '1.225,00',
+      '1.225E+03',
+      '１２２５',
+    ]) {
+      expect(parseInteger(text, 100_000), text).toBe(1225);
+    }
+    for (const text of ['n/a', '-5', '12.5', '100001', 'e5'])
+      expect(parseInteger(text, 100_000), text).toBeNull();
+  });
+
+  test('keeps a name suffix with its name', () => {
+    expect(splitNames('Martin Luther King, Jr., Jane  Doe, Ph.D.')).toEqual([
+      'Martin Luther King, Jr.',
+      'Jane Doe, Ph.D.',
+    ]);
+  });
+
+  test('converts HTML and decodes entities once', () => {
+    expect(
+      convertHtmlToText(
+        '<h1>A</h1><BR /><br><br> <spoiler>b</spoiler> <3 &amp;lt; &#233;&#x1F600;&#0;',
+      ),
+    ).toBe('A\n\nb <3 &lt; é😀&#0;');
+  });
+});
+
+describe('CSV rows', () => {
+  test.each([
+    ['read', 0, '', ['finished ..']],
+    ['to-read', 1, '', []],
+    ['wishlist', 1, '2020/01/02', ['finished ..2020-01-02']],
+    ['did-not-finish', 1, '2020/01/02', ['abandoned ..']],
+    ['did-not-finish', 2, '2020/01/02', ['finished ..2020-01-02', 'abandoned ..']],
+    ['Currently Reading', 3, '2020/01/02', ['finished ..', 'finished ..2020-01-02', 'active ..']],
+  ])('Goodreads %s with count %i and date %j', (status, count, date, expected) => {
+    expect(
+      listReads(
+        createGoodreadsCsv([{ 'Exclusive Shelf': status, 'Read Count': count, 'Date Read': date }]),
+      ),
+    ).toEqual(expected);
+  });
+
+  test.each([
+    ['read', 1, '2022/06/10-2022/06', ['finished ..2022-06-01']],
+    ['read', 1, '########', ['finished ..2019-01-01']],
+    ['paused', 1, '2022/06/10', ['finished ..2022-06-10', 'active ..']],
+    ['paused', 0, '2022/06/10', ['active 2022-06-10..']],
+  ])('StoryGraph %s with count %i and dates %j', (status, count, dates, expected) => {
+    expect(
+      listReads(
+        createStoryGraphCsv([
+          {
+            'Read Status': status,
+            'Read Count': count,
+            'Dates Read': dates,
+            'Last Date Read': '2019',
+          },
+        ]),
+      ),
+    ).toEqual(expected);
+  });
+
+  test('reports each value and row that cannot be read', () => {
+    const header = 'Title,Author,My Rating,Number of Pages,Read Count,Exclusive Shelf';
+    const lines = [
+      header,
+      'A,B,9,n/a,1000,read',
+      'Hello, World,B,4,100,1,read',
+      header,
+      'Total,,13,100,2,',
+      'Cut sho',
+    ];
+    expect(parseFile(lines.join('\n')).rows.map((row) => row.skipReason ?? row.warnings)).toEqual([
+      ['rating', 'pageCount', 'readCount'],
+      'misaligned',
+      'notABook',
+      ['truncated'],
+    ]);
+  });
+});
+
+describe('clippings', () => {
+  test.each([
+    ['A (B) (C (D))', 'A (B)', ['C (D)']],
+    ['Dune (Dune Book 1)', 'Dune (Dune Book 1)', []],
+    ['Emma (Penguin Classics)', 'Emma (Penguin Classics)', []],
+    ['Report (2019)', 'Report (2019)', []],
+    ['(Untitled)', '(Untitled)', []],
+    ['Letters (Martin King, Jr.;Doe, Jane;Unknown)', 'Letters', ['Martin King, Jr.', 'Jane Doe']],
+  ])('splits the title line %j', (line, title, authors) => {
+    expect(parseTitleLine(line)).toEqual({ title, authors });
+  });
+
+  test('reads the metadata of old devices', () => {
+    const parseMetadataLine = createMetadataParser();
+    expect(
+      parseMetadataLine(
+        '- Highlight on Page 5 | Loc. 1298-02 | Added on Monday, 4 March 24 21:05:07 Greenwich Mean Time',
+      ),
+    ).toEqual({
+      kind: 'highlight',
+      pages: { start: 5, end: 5 },
+      locations: { start: 1298, end: 1302 },
+      createdAt: new Date('2024-03-04T21:05:07').getTime(),
+    });
+    expect(
+      parseMetadataLine('- Note Loc. 7 | Added on Monday, 31 February 2024 21:05:07').createdAt,
+    ).toBeNull();
+  });
+
+  test('removes a limit message after the text, and splits only on exactly ten equals signs', () => {
+    const texts = [
+      'Kept <You have reached the clipping limit for this item>',
+      'Use <b>',
+      'A\n===========\nB',
+      '<このアイテムのクリップの上限に達しました>',
+    ];
+    const file = completeSteps(
+      parseClippings(normalizeText(createClippingsText(texts.map((text) => ({ text }))))),
+    );
+    expect(file.clippings.map((clipping) => clipping.text)).toEqual(['Kept', texts[1], texts[2]]);
+    expect(file.skipCounts.clippingLimit).toBe(1);
+  });
+
+  test.each([
+    ['spread out', 300],
+    ['crowded', 2],
+  ])('superseded highlights equal a pairwise comparison when %s', (_, maxLocation) => {
+    const passage = [
+      ...'It is a truth 😀 universally acknowledged, that a single man 😀 in possession of a good fortune, must be in want of a wife. However little known the feelings or views of such a man may be',
+    ];
+    const endsWithStart = (left, right) =>
+      [...left].some(
+        (_, index, all) =>
+          all.length - index >= 20 &&
+          right.startsWith(all[index]) &&
+          right.startsWith(all.slice(index).join('')),
+      );
+    const isReplaced = (
+      { collapsedText: left, locations: first },
+      { collapsedText: right, locations: second },
+    ) =>
+      first.start <= second.end &&
+      second.start <= first.end &&
+      (left.includes(right) ||
+        right.includes(left) ||
+        endsWithStart(left, right) ||
+        endsWithStart(right, left));
+    const highlight = fc
+      .tuple(fc.nat(maxLocation), fc.nat(20), fc.nat(150), fc.integer({ min: 17, max: 25 }))
+      .map(([start, span, offset, length]) => ({
+        collapsedText: passage.slice(offset, offset + length).join(''),
+        locations: { start, end: start + span },
+        pages: null,
+      }));
+    fc.assert(
+      fc.property(fc.array(highlight, { minLength: 90, maxLength: 90 }), (highlights) => {
+        const expected = highlights.flatMap((item, index) =>
+          highlights.slice(index + 1).some((later) => isReplaced(item, later)) ? index : [],
+        );
+        expect(completeSteps(findSupersededIndexes(highlights))).toEqual(new Set(expected));
+      }),
+      { seed: 2, numRuns: 15 },
+    );
+  });
+
+  test('without locations, only the next highlight supersedes', () => {
+    const highlights = ['one', 'other', 'one two', 'one two three'].map((collapsedText) => ({
+      collapsedText,
+      locations: null,
+      pages: { start: 1, end: 1 },
+    }));
+    expect(completeSteps(findSupersededIndexes(highlights))).toEqual(new Set([2]));
+  });
+});
