@@ -158,6 +158,7 @@ test('a finish can be undone until the book changes again', async ({ app }) => {
   await chooseOption(app, 'Reading');
   await app.pressButton(/^Resume.*page 120/);
   await expect(getReadItems(app)).toHaveText([/^First read.*Reading since/]);
+  await app.reloadApp();
   await app.pressButton('More actions');
   await app.pressButton(/^Undo last change/);
   await expectShelf(app, 'To read');

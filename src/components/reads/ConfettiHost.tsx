@@ -68,7 +68,7 @@ function ConfettiBurst() {
     progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear }));
   }, [progress]);
   return (
-    <View aria-hidden testID="confetti" style={styles.layer}>
+    <View aria-hidden style={styles.layer}>
       {PIECES.map((piece, index) => (
         <ConfettiPiece key={index} {...piece} progress={progress} />
       ))}

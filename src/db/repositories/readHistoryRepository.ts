@@ -8,7 +8,6 @@ import { progressEntries } from '../schema/progress';
 import { reads } from '../schema/reads';
 import { sessions } from '../schema/sessions';
 import { getBook, updateBook } from './bookRepository';
-import { READ_ORDER } from './readRepository';
 import { deleteUndoRecord } from './undoRepository';
 
 const OWN_SESSIONS = sql`from sessions where read_id = reads.id`;
@@ -32,7 +31,7 @@ export async function getReadHistory(executor: Executor, bookId: string): Promis
       .select({ ...getTableColumns(reads), activity: activityColumns })
       .from(reads)
       .where(eq(reads.bookId, bookId))
-      .orderBy(READ_ORDER)
+      .orderBy(sql`sort_key`, reads.sequence)
       .all(),
   };
 }

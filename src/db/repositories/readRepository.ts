@@ -5,14 +5,6 @@ import { insertRows } from '../bulk';
 import type { Executor } from '../database';
 import { reads } from '../schema/reads';
 
-/** Undated first, then by finish or abandonment date, the active read last. */
-export const READ_ORDER = sql`reads.sort_key, reads.sequence`;
-
-/** Lists a book's reads in `READ_ORDER`. */
-export function listReads(executor: Executor, bookId: string): Promise<Read[]> {
-  return executor.select().from(reads).where(eq(reads.bookId, bookId)).orderBy(READ_ORDER).all();
-}
-
 /** @throws AppError `readNotFound` */
 export async function getRead(executor: Executor, readId: string): Promise<Read> {
   const read = await executor.select().from(reads).where(eq(reads.id, readId)).get();
