@@ -33,6 +33,10 @@ const BROAD_WORDS = createWordSet(`
   share stand stands stood story struck takeaway takeaways theme themes today topics week will writing
   year`);
 
+const OVERVIEW_INTENT_PATTERN =
+  /\b(summar|recap|overview|gist|takeaway|themes|patterns|favou?rite|book club|(my|these) (notes|quotes|highlights)|(this|the) (book|novel))/i;
+const STATED_TOPIC_PATTERN = /\b(?:about|on|mention\w*|regarding|concerning)\b(.*)/i;
+
 /** Japanese and Chinese framing phrases and particles. */
 const CJK_FRAMING_PATTERN =
   /について|に関して|ください|ました|ですか|ますか|まとめて?|教えて|メモ|ノート|テーマ|要約|引用|[书書][いか]?|思[っいう]|考え|私|何|[总總][结結]|概括|[笔筆][记記]|[关關][于於]|有[关關]|[为為]?什[么麼]|怎[么麼][样樣]?|如何|哪些|一下|最近|想法|主[题題]|主要|[内內]容|[我你的了吗嗎呢是在和里裡请請写寫过過对對这這]/g;
@@ -106,6 +110,20 @@ export function parseQuestion(text: string): ParsedQuestion {
 export function filterMatchingTerms(terms: QuestionTerm[], text: string): QuestionTerm[] {
   const indexTerms = toIndexTerms(text);
   return terms.filter(({ pattern }) => indexTerms.includes(pattern));
+}
+
+/**
+ * Whether an overview suits a question none of whose `terms` is in any note. They are then taken
+ * for phrasing ("in three bullet points"), unless one is stated as the topic ("about whales").
+ */
+export function isOverviewQuestion(
+  { text }: ParsedQuestion,
+  terms: QuestionTerm[],
+  hasNamedBook: boolean,
+): boolean {
+  const [statedTopic] = parseQuestion(STATED_TOPIC_PATTERN.exec(text)?.[1] ?? '').topicTerms;
+  if (terms.some(({ pattern }) => pattern === statedTopic?.pattern)) return false;
+  return hasNamedBook || OVERVIEW_INTENT_PATTERN.test(text);
 }
 
 function containsTitle(question: string, title: string): boolean {

@@ -37,7 +37,8 @@ const IRREGULAR_FORMS = new Map(
    grieving,jealous jealousy,poor poverty,proud pride,angry anger,lose lost loss,choose chose chosen
    choice choices,fight fought,teach taught,believe belief beliefs,hate hatred,brave bravery,slave
    slavery,strong strength,run ran,begin began begun,grow grew grown growth,speak spoke spoken,
-   steal stole stolen,forgive forgave forgiven,forget forgot forgotten,betray betrayal,hero heroes`
+   steal stole stolen,forgive forgave forgiven,forget forgot forgotten,betray betrayal,hero heroes,
+   go goes went gone,buy bought,sell sold,win won,fall fell fallen,break broke broken,hide hid hidden`
     .split(',')
     .flatMap((group) => {
       const [base = '', ...forms] = createWordSet(group);
@@ -61,6 +62,7 @@ function computeStem(word: string): string {
   }
   return stemmer(IRREGULAR_FORMS.get(word) ?? word.replace(ARABIC_ARTICLE_PATTERN, ''))
     .replace(/^(.{4,})(?:ship|hood|dom|li)$/, '$1')
+    .replace(/^(.{3,}i)e(?:r|st)$/, '$1')
     .slice(0, MAX_STEM_LENGTH);
 }
 

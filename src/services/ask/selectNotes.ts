@@ -7,6 +7,7 @@ import {
 } from '@/db/repositories/noteRankingRepository';
 import {
   findNamedBooks,
+  isOverviewQuestion,
   type ParsedQuestion,
   parseQuestion,
   type QuestionTerm,
@@ -86,7 +87,11 @@ async function selectReferences(
     ];
   }
   const matches = [...mentions, ...(await selectMatches(executor, remainingTerms, bookIds))];
-  return matches.length > 0 ? matches : selectOverview(executor, question, matchingBookIds);
+  if (matches.length > 0) return matches;
+  if (matchingBookIds.length > 0) return selectOverview(executor, question, matchingBookIds);
+  return isOverviewQuestion(question, remainingTerms, namedBookIds.length > 0)
+    ? selectOverview(executor, question, bookIds)
+    : [];
 }
 
 /** Returns the notes that are relevant to a question, most relevant first; none if no note is. */

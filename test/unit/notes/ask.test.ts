@@ -104,6 +104,10 @@ describe('note selection', () => {
     ['ماذا كتبت عن حرية؟', ['liberty']],
     ['What did I note about quantum physics?', []],
     ['Did I mention whales in Walden?', []],
+    ['Summarise my notes on whales', []],
+    ['Summarise my notes on Walden in three bullet points', ['laundry', 'lonely']],
+    ['How did my view of Jane Eyre change over time?', ['bird', 'money', 'rochester']],
+    ['Why does Jane go back to Rochester?', ['money', 'rochester']],
     ['宇宙について何を書きましたか？', []],
   ])('%s', async (question, expectedIds) => {
     expect(listIds(await app.select({ question })).sort()).toEqual(expectedIds);
