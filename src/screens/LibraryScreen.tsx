@@ -13,13 +13,14 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { SHELVES } from '@/domain/books/book';
-import { useLibraryOverviewQuery } from '@/hooks/queries/libraryQueries';
+import { useLibraryOverviewQuery, useShelfQueries } from '@/hooks/queries/libraryQueries';
 import { GUTTER } from '@/theme/metrics';
 
 export function LibraryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useLibraryOverviewQuery();
+  const shelfQueries = useShelfQueries();
   return (
     <ShelfBackgroundTheme>
       <Screen
@@ -67,7 +68,12 @@ export function LibraryScreen() {
                   </View>
                 )}
                 {SHELVES.map((shelf) => (
-                  <ShelfSection key={shelf} shelf={shelf} bookCount={shelfCounts[shelf]} />
+                  <ShelfSection
+                    key={shelf}
+                    shelf={shelf}
+                    bookCount={shelfCounts[shelf]}
+                    query={shelfQueries[shelf]}
+                  />
                 ))}
                 <View style={[styles.gutters, styles.notes]}>
                   <RowGroup>

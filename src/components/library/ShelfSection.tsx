@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Book, Shelf } from '@/domain/books/book';
 import { getSpineWidth, MAX_SPINE_HEIGHT } from '@/domain/books/spineLayout';
 import { SPINE_GAP } from '@/domain/books/spineRows';
-import { useBookListQuery } from '@/hooks/queries/libraryQueries';
+import type { BookListQuery } from '@/hooks/queries/libraryQueries';
 import { defaultShelfStore } from '@/stores/defaultShelf';
 import { GUTTER } from '@/theme/metrics';
 import { ShelfBoard } from '../books/ShelfBoard';
@@ -22,8 +22,7 @@ const getBookId = (book: Book) => book.id;
 const getItemWidth = (book: Book) => getSpineWidth(book) + SPINE_GAP;
 const renderSpine = ({ item }: { item: Book }) => <SpineButton book={item} />;
 
-function SpineStrip({ shelf }: { shelf: Shelf }) {
-  const query = useBookListQuery({ shelf }, 'recent');
+function SpineStrip({ query }: { query: BookListQuery }) {
   return (
     <QueryView query={query} skeleton={<View style={styles.strip} />}>
       {(books) => (
@@ -48,8 +47,14 @@ function SpineStrip({ shelf }: { shelf: Shelf }) {
   );
 }
 
+interface ShelfSectionProps {
+  shelf: Shelf;
+  bookCount: number;
+  query: BookListQuery;
+}
+
 /** One shelf of the Library screen: its name and count, and its spines on a board. */
-export function ShelfSection({ shelf, bookCount }: { shelf: Shelf; bookCount: number }) {
+export function ShelfSection({ shelf, bookCount, query }: ShelfSectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = t(`common.shelves.${shelf}`);
@@ -70,7 +75,7 @@ export function ShelfSection({ shelf, bookCount }: { shelf: Shelf; bookCount: nu
         )}
       </View>
       {bookCount > 0 ? (
-        <SpineStrip shelf={shelf} />
+        <SpineStrip query={query} />
       ) : (
         <Touchable
           onPress={() => {

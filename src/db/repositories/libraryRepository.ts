@@ -101,8 +101,12 @@ export function listBooks(
     .all();
 }
 
-export async function countBooks(executor: Executor, filter: BookFilter = {}): Promise<number> {
-  const query = executor.select({ bookCount: count() }).from(books).where(buildCondition(filter));
+export async function countBooks(executor: Executor, filter: BookFilter): Promise<number> {
+  // Counting search_key loads its index into the page cache before the first search needs it.
+  const query = executor
+    .select({ bookCount: count(books.searchKey) })
+    .from(books)
+    .where(buildCondition(filter));
   return (await query.get())?.bookCount ?? 0;
 }
 

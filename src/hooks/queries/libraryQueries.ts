@@ -11,12 +11,23 @@ export function useLibraryOverviewQuery() {
   return useLocalQuery(['library', 'overview'], ({ library }) => library.getOverview());
 }
 
+export type BookListQuery = ReturnType<typeof useBookListQuery>;
+
 export function useBookListQuery(filter: BookFilter, sort: BookSort, pageSize?: number) {
   return usePagedLocalQuery(
     ['library', 'books', filter, sort, pageSize],
     ({ library }, range) => library.listBooks(filter, sort, range),
     pageSize,
   );
+}
+
+/** The spines of each shelf. They load alongside the overview, ahead of the tasks of a launch. */
+export function useShelfQueries() {
+  return {
+    toRead: useBookListQuery({ shelf: 'toRead' }, 'recent'),
+    reading: useBookListQuery({ shelf: 'reading' }, 'recent'),
+    finished: useBookListQuery({ shelf: 'finished' }, 'recent'),
+  };
 }
 
 export function useBookCountQuery(filter: BookFilter) {
