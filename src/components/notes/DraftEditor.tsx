@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOpenSheet } from '@/contexts/sheets';
-import { MAX_QUOTE_PAGE, type TextNoteEntry } from '@/domain/notes/noteEntry';
-import { parseWholeNumber } from '@/domain/numbers';
+import { MAX_QUOTE_PAGE, parseQuotePage, type TextNoteEntry } from '@/domain/notes/noteEntry';
 import { useDraftQuery } from '@/hooks/queries/noteQueries';
 import { getErrorMessage } from '@/i18n/format';
 import type { DraftTarget } from '@/services/notes/noteService';
@@ -23,13 +22,6 @@ import { NoteMenuSheet } from './NoteMenuSheet';
 import { QuotePhoto } from './QuotePhoto';
 import { useDraftEditor } from './useDraftEditor';
 
-/** Returns null for a blank field and undefined for text that is no valid page. */
-function parsePage(text: string): number | null | undefined {
-  if (text.trim() === '') return null;
-  const page = parseWholeNumber(text);
-  return page && page <= MAX_QUOTE_PAGE ? page : undefined;
-}
-
 function LoadedEditor({ original }: { original: TextNoteEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,7 +29,7 @@ function LoadedEditor({ original }: { original: TextNoteEntry }) {
   const { entry, error, saveState, changeEntry, deleteAndLeave } = useDraftEditor(original);
   const originalPage = original.kind === 'quote' ? original.page : null;
   const [pageText, setPageText] = useState(String(originalPage ?? ''));
-  const isPageInvalid = pageText !== String(originalPage) && parsePage(pageText) === undefined;
+  const isPageInvalid = pageText !== String(originalPage) && parseQuotePage(pageText) === undefined;
   const allowLeaving = useScreenDiscardGuard(saveState === 'failed' || isPageInvalid);
   const title = t(`notes.kinds.${entry.kind}`);
   const textProps = {
@@ -102,7 +94,7 @@ function LoadedEditor({ original }: { original: TextNoteEntry }) {
               isPageInvalid ? t('notes.pageInvalid', { max: MAX_QUOTE_PAGE }) : undefined
             }
             onChangeText={(text) => {
-              const page = parsePage(text);
+              const page = parseQuotePage(text);
               setPageText(text);
               changeEntry({ ...entry, page: page === undefined ? originalPage : page });
             }}

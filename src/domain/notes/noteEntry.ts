@@ -1,3 +1,4 @@
+import { parseWholeNumber } from '../numbers';
 import type { Note, Quote, VoiceNote } from './note';
 
 export const NOTE_KINDS = ['note', 'quote', 'voiceNote'] as const;
@@ -30,4 +31,11 @@ export function getEntryText(entry: NoteEntry): string {
 export function getMediaPath(entry: NoteEntry): string | null {
   if (entry.kind === 'note') return null;
   return entry.kind === 'quote' ? entry.photoUri : entry.fileUri;
+}
+
+/** Returns null for a blank field and undefined for text that is no valid page. */
+export function parseQuotePage(text: string): number | null | undefined {
+  if (text.trim() === '') return null;
+  const page = parseWholeNumber(text);
+  return page && page <= MAX_QUOTE_PAGE ? page : undefined;
 }
