@@ -56,7 +56,7 @@ export const appDependencies: AppDependencies = {
   coverPalette: browserCoverPalette,
   documentPicker,
   flagStorage: AsyncStorage,
-  photos,
+  photos: device.textRecognition.trackEdits(photos),
 };
 
 export async function seedLibrary(records: Partial<LibraryRecords>): Promise<void> {

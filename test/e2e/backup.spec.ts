@@ -154,6 +154,10 @@ test('a Google Drive backup is offered once the reader connects after onboarding
   await app.pressButton('Connect Google Drive');
   await app.pressButton('See backups');
   await expect(app.getByRole('button', /2 books/)).toBeVisible();
+
+  await app.pressButton(/^Delete backup from Today/);
+  await app.pressButton('Delete backup');
+  await expect(app.getByText('No backups found')).toBeVisible();
 });
 
 test('the server hears nothing unasked, and analytics only while consent is yes', async ({
