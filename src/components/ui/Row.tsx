@@ -33,26 +33,28 @@ export function Row({
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'errorText' : 'accentText'} />}
-      <View style={styles.texts}>
-        <AppText variant="label" color={isDestructive ? 'errorText' : 'text'}>
-          {label}
-        </AppText>
-        {description ? (
-          <AppText variant="caption" color="mutedText">
-            {description}
+      <View style={styles.body}>
+        <View style={description ? styles.describedTexts : styles.texts}>
+          <AppText variant="label" color={isDestructive ? 'errorText' : 'text'}>
+            {label}
+          </AppText>
+          {description ? (
+            <AppText variant="caption" color="mutedText">
+              {description}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText color="mutedText" style={styles.value}>
+            {value}
+          </AppText>
+        ) : null}
+        {actionLabel ? (
+          <AppText variant="strong" color="accentText" style={styles.value}>
+            {actionLabel}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText color="mutedText" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
-      {actionLabel ? (
-        <AppText variant="strong" color="accentText" style={styles.value}>
-          {actionLabel}
-        </AppText>
-      ) : null}
       {accessory}
       {hasChevron && <Icon name="chevron-forward" size={17} color="mutedText" />}
     </>
@@ -68,6 +70,16 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: { minHeight: 50, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  texts: { flex: 1, paddingVertical: 8 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  // A value that does not fit beside the label moves below it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    paddingVertical: 8,
+  },
+  texts: { flexGrow: 1, maxWidth: '100%' },
+  describedTexts: { flexGrow: 1, flexBasis: '55%' },
+  value: { maxWidth: '100%' },
 });
