@@ -45,10 +45,18 @@ interface SpineShapeProps {
   color: string;
   ornamentColor: string;
   ornamentSeed: number;
+  scale?: number;
 }
 
 /** A shaded spine with its ornament and no lettering. */
-export function SpineShape({ width, height, color, ornamentColor, ornamentSeed }: SpineShapeProps) {
+export function SpineShape({
+  width,
+  height,
+  color,
+  ornamentColor,
+  ornamentSeed,
+  scale = 1,
+}: SpineShapeProps) {
   const gradientId = useId();
   const ornament = ORNAMENTS[ornamentSeed % ORNAMENTS.length] ?? ORNAMENTS[0];
   const bandPath = ornament.bands
@@ -58,7 +66,7 @@ export function SpineShape({ width, height, color, ornamentColor, ornamentSeed }
     )
     .join('');
   return (
-    <Svg width={width} height={height}>
+    <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
       <Defs>
         <LinearGradient id={gradientId}>
           <Stop offset={0} stopColor={bookColors.shade} stopOpacity={0.22} />
@@ -75,20 +83,22 @@ export function SpineShape({ width, height, color, ornamentColor, ornamentSeed }
   );
 }
 
-/** A book's spine, drawn at the size that `layOutSpine` gives. It has no accessible name. */
-export const Spine = memo(function Spine({ book }: { book: SpineBook }) {
-  const { width, height, ornamentSeed, title, fontSize, maxLineCount, surname } = layOutSpine(book);
+/** A book's spine, at `scale` times the size that `layOutSpine` gives. It has no accessible name. */
+export const Spine = memo(function Spine({ book, scale = 1 }: { book: SpineBook; scale?: number }) {
+  const { title, fontSize, maxLineCount, surname, ...shape } = layOutSpine(book);
   const color = getSpineTextColor(book.spineColor);
-  const textLength = height - 2 * SPINE_END_MARGIN;
+  const width = shape.width * scale;
+  const height = shape.height * scale;
+  const textLength = height - 2 * SPINE_END_MARGIN * scale;
+  const getTextStyle = (size: number) => ({
+    color,
+    fontSize: size * scale,
+    lineHeight: (size + 2) * scale,
+    letterSpacing: -0.15 * scale,
+  });
   return (
     <View aria-hidden style={{ width, height }}>
-      <SpineShape
-        width={width}
-        height={height}
-        color={book.spineColor}
-        ornamentColor={color}
-        ornamentSeed={ornamentSeed}
-      />
+      <SpineShape {...shape} scale={scale} color={book.spineColor} ornamentColor={color} />
       <View
         style={[
           styles.lettering,
@@ -103,12 +113,16 @@ export const Spine = memo(function Spine({ book }: { book: SpineBook }) {
         <Text
           allowFontScaling={false}
           numberOfLines={maxLineCount}
-          style={[styles.title, { color, fontSize, lineHeight: fontSize + 2 }]}
+          style={[styles.title, getTextStyle(fontSize)]}
         >
           {title}
         </Text>
         {surname !== '' && (
-          <Text allowFontScaling={false} numberOfLines={1} style={[styles.author, { color }]}>
+          <Text
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.author, getTextStyle(SPINE_AUTHOR_FONT_SIZE)]}
+          >
             {surname}
           </Text>
         )}
@@ -119,11 +133,6 @@ export const Spine = memo(function Spine({ book }: { book: SpineBook }) {
 
 const styles = StyleSheet.create({
   lettering: { position: 'absolute', justifyContent: 'center', transform: [{ rotate: '90deg' }] },
-  title: { fontFamily: fontFamilies.bold, textAlign: 'center', letterSpacing: -0.15 },
-  author: {
-    fontFamily: fontFamilies.medium,
-    fontSize: SPINE_AUTHOR_FONT_SIZE,
-    lineHeight: SPINE_AUTHOR_FONT_SIZE + 2,
-    textAlign: 'center',
-  },
+  title: { fontFamily: fontFamilies.bold, textAlign: 'center' },
+  author: { fontFamily: fontFamilies.medium, textAlign: 'center' },
 });

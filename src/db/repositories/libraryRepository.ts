@@ -16,6 +16,8 @@ const ROW_ID = sql<number>`books.rowid`;
 const UNINDEXED_ROW_ID = sql`+books.rowid`;
 /** Equals `display_rating`, a generated column that no index can cover. */
 const DISPLAY_RATING = sql`coalesce(${books.latestReadRating}, ${books.rating})`;
+/** Counts on the index that shelves and searches use, so that all three share its cached pages. */
+const BOOK_COUNT = count(books.searchKey);
 
 function buildTextCondition(text: string): SQL | undefined {
   const isbn13 = parseIsbn(text);
@@ -102,9 +104,8 @@ export function listBooks(
 }
 
 export async function countBooks(executor: Executor, filter: BookFilter): Promise<number> {
-  // Counting search_key loads its index into the page cache before the first search needs it.
   const query = executor
-    .select({ bookCount: count(books.searchKey) })
+    .select({ bookCount: BOOK_COUNT })
     .from(books)
     .where(buildCondition(filter));
   return (await query.get())?.bookCount ?? 0;
@@ -112,7 +113,7 @@ export async function countBooks(executor: Executor, filter: BookFilter): Promis
 
 export async function countBooksByShelf(executor: Executor): Promise<Record<Shelf, number>> {
   const rows = await executor
-    .select({ shelf: books.shelf, bookCount: count() })
+    .select({ shelf: books.shelf, bookCount: BOOK_COUNT })
     .from(books)
     .groupBy(books.shelf)
     .all();

@@ -35,6 +35,7 @@ export const bookStatements = [
   `CREATE INDEX books_by_history ON books (shelf, last_finished_at DESC, finished_read_count DESC,
     last_activity_at DESC, latest_read_rating, rating, abandoned_read_count, format)`,
   `CREATE INDEX books_by_isbn ON books (isbn13) WHERE isbn13 IS NOT NULL`,
+  `CREATE INDEX books_by_cover_path ON books (cover_path) WHERE cover_path IS NOT NULL`,
   `CREATE INDEX books_by_match_key ON books (match_key)`,
   `CREATE INDEX books_pending_lookup ON books (last_activity_at) WHERE is_lookup_pending = 1`,
   `CREATE TABLE book_tags (
