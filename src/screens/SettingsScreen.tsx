@@ -8,6 +8,7 @@ import { AppearanceRow } from '@/components/settings/AppearanceRow';
 import { BackupGroup } from '@/components/settings/BackupGroup';
 import { DataGroup } from '@/components/settings/DataGroup';
 import { DeleteAllDataRow } from '@/components/settings/DeleteAllDataRow';
+import { YearlyGoalRow } from '@/components/stats/YearlyGoalRow';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -19,6 +20,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen title={t('settings.title')}>
       <ProBanner />
       <RowGroup title={t('settings.groups.reading')}>
+        <YearlyGoalRow />
         <ShelfBackgroundRow />
         <UnblockAppsRow />
       </RowGroup>
