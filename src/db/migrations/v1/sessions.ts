@@ -23,8 +23,6 @@ export const sessionStatements = [
   ) STRICT`,
   `CREATE INDEX sessions_by_book ON sessions (book_id)`,
   `CREATE INDEX sessions_by_read ON sessions (read_id, started_at)`,
-  `CREATE INDEX sessions_by_start_date ON sessions (started_on)`,
-  `CREATE INDEX sessions_by_last_date ON sessions (last_ran_on)`,
   `CREATE INDEX sessions_pending_log ON sessions (started_at) WHERE is_log_pending = 1`,
   `CREATE UNIQUE INDEX sessions_one_active ON sessions ((ended_at IS NULL)) WHERE ended_at IS NULL`,
 ];
