@@ -1,5 +1,47 @@
-import { Screen } from '@/components/ui/Screen';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { CaptureStep } from '@/components/quoteScan/CaptureStep';
+import { CropStep } from '@/components/quoteScan/CropStep';
+import { DarkAppearance } from '@/components/quoteScan/DarkAppearance';
+import { MarkStep } from '@/components/quoteScan/MarkStep';
+import { FULL_FRAMING } from '@/domain/quoteScan/framing';
+import type { ScreenProps } from '@/navigation/routes';
+import type { Photo } from '@/platform/photos';
+import type { ScannedPage } from '@/services/quoteScan/quoteScanService';
 
-export function QuoteScanScreen() {
-  return <Screen title="QuoteScan">{null}</Screen>;
+export function QuoteScanScreen({ navigation, route }: ScreenProps<'QuoteScan'>) {
+  const { bookId } = route.params;
+  const isFocused = useIsFocused();
+  const [photo, setPhoto] = useState<Photo | null>(null);
+  const [framing, setFraming] = useState(FULL_FRAMING);
+  const [page, setPage] = useState<ScannedPage | null>(null);
+  const openQuoteEditor = () => navigation.replace('QuoteEditor', { bookId });
+
+  function discardPhoto() {
+    setPhoto(null);
+    setFraming(FULL_FRAMING);
+  }
+
+  function renderStep() {
+    if (page) return <MarkStep bookId={bookId} page={page} onChangePhoto={() => setPage(null)} />;
+    if (!photo) return <CaptureStep onCapture={setPhoto} onTypeInstead={openQuoteEditor} />;
+    return (
+      <CropStep
+        photo={photo}
+        framing={framing}
+        onChangeFraming={setFraming}
+        onScan={setPage}
+        onRetake={discardPhoto}
+        onTypeInstead={openQuoteEditor}
+      />
+    );
+  }
+
+  return (
+    <DarkAppearance>
+      {isFocused && <StatusBar style="light" />}
+      {renderStep()}
+    </DarkAppearance>
+  );
 }

@@ -1,19 +1,29 @@
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { usePlatformComponents, useServices } from '@/contexts/services';
 import { useAppTheme } from '@/contexts/theme';
 import { useAction } from '@/hooks/useAction';
 import type { Photo } from '@/platform/photos';
 import type { PhotoCameraHandle } from '@/platform/platformComponents';
 import { radii } from '@/theme/metrics';
+import { AppText } from '../ui/AppText';
 import { PushButton } from '../ui/PushButton';
 import { RoundButton } from '../ui/RoundButton';
 import { CameraPermissionGate } from './CameraPermissionGate';
 import { TorchButton } from './TorchButton';
 
+interface CameraCaptureProps {
+  /** Shown under the viewfinder. */
+  hint?: string;
+  /** Further buttons to show when the camera permission is denied. */
+  alternatives?: ReactNode;
+  /** The viewfinder shows progress until a returned promise settles. */
+  onCapture(photo: Photo): unknown;
+}
+
 /** A viewfinder with shutter, torch and photo library buttons. It fills the remaining height. */
-export function CameraCapture({ onCapture }: { onCapture(photo: Photo): unknown }) {
+export function CameraCapture({ hint, alternatives, onCapture }: CameraCaptureProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { photos } = useServices().device;
@@ -33,11 +43,27 @@ export function CameraCapture({ onCapture }: { onCapture(photo: Photo): unknown 
   } as const;
 
   return (
-    <CameraPermissionGate alternatives={<PushButton variant="secondary" {...libraryButtonProps} />}>
+    <CameraPermissionGate
+      alternatives={
+        <>
+          <PushButton variant="secondary" isBusy={capture.isPending} {...libraryButtonProps} />
+          {alternatives}
+        </>
+      }
+    >
       <View style={styles.container}>
         <View style={[styles.viewfinder, { backgroundColor: colors.controlBackground }]}>
           <PhotoCamera ref={cameraRef} isTorchOn={isTorchOn} onReady={() => setIsReady(true)} />
+          {capture.isPending && (
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              size="large"
+              color={colors.onAccent}
+              style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+            />
+          )}
         </View>
+        {hint ? <AppText isCentered>{hint}</AppText> : null}
         <View style={styles.controls}>
           <RoundButton {...libraryButtonProps} />
           <RoundButton
