@@ -23,7 +23,7 @@ export function ImportProgressView({
       <AppText variant="captionStrong" color="mutedText" isCentered>
         {formatNumber(fraction, { style: 'percent' })}
       </AppText>
-      <TextButton label={t('common.cancel')} onPress={onCancel} />
+      <TextButton label={t('common.cancel')} disabled={fraction >= 1} onPress={onCancel} />
     </MessageView>
   );
 }

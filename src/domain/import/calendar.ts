@@ -31,20 +31,25 @@ export function getMonthNumber(name: string): number {
   return monthsByName.get(name.toLowerCase()) ?? 0;
 }
 
-/** Returns null unless the date exists and `year` has four digits. */
-export function createDate(year: number, month: number, day: number): LocalDate | null {
-  const isValid =
+/** Whether the date exists and `year` has four digits. */
+export function isValidDate(year: number, month: number, day: number): boolean {
+  return (
     year >= 1000 &&
     year < 9999 &&
     month >= 1 &&
     month <= 12 &&
     day >= 1 &&
-    (day <= 28 || Date.UTC(year, month - 1, day) < Date.UTC(year, month));
-  return isValid ? `${year}-${month < 10 ? '0' : ''}${month}-${day < 10 ? '0' : ''}${day}` : null;
+    (day <= 28 || Date.UTC(year, month - 1, day) < Date.UTC(year, month))
+  );
+}
+
+export function createDate(year: number, month: number, day: number): LocalDate | null {
+  if (!isValidDate(year, month, day)) return null;
+  return `${year}-${month < 10 ? '0' : ''}${month}-${day < 10 ? '0' : ''}${day}`;
 }
 
 /** Two-digit years 00 to 69 are 20YY, and 70 to 99 are 19YY. */
-export function expandYear(digits: string): number {
+export function expandYear(digits = ''): number {
   const year = Number(digits);
   return digits.length === 2 ? year + (year < 70 ? 2000 : 1900) : year;
 }

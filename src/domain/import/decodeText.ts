@@ -1,7 +1,7 @@
 import { AppError } from '../appError';
 
 /**
- * Decodes strict UTF-8, removes every byte order mark and converts line ends to LF.
+ * Decodes strict UTF-8 and removes every byte order mark.
  * @throws AppError `notUtf8`
  */
 export function decodeText(bytes: Uint8Array): string {
@@ -12,9 +12,5 @@ export function decodeText(bytes: Uint8Array): string {
     throw new AppError('notUtf8', {}, { cause });
   }
   if (text.includes('\0')) throw new AppError('notUtf8');
-  return normalizeText(text);
-}
-
-export function normalizeText(text: string): string {
-  return text.replace(/\ufeff/g, '').replace(/\r\n?/g, '\n');
+  return text.replace(/\ufeff/g, '');
 }

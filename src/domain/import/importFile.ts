@@ -5,6 +5,10 @@ import { parseBookRows } from './csv/csvBooks';
 import { type DateOrder, detectDateOrder } from './csv/csvDates';
 import type { CsvFile } from './csv/csvPlan';
 import { findCsvHeader, readCsvRows } from './csv/csvTable';
+import { normalizeLineEnds } from './lineEnds';
+
+/** Enough for 20 lines that a spreadsheet has padded to all of its 16,384 columns. */
+const HEADER_SEARCH_LENGTH = 400_000;
 
 export type ImportFile = CsvFile | ClippingsFile;
 
@@ -26,13 +30,13 @@ export function* parseImportFile(
   text: string,
   options: ParseOptions = {},
 ): Steps<ImportFile | DateOrderPrompt> {
-  const header = findCsvHeader(text);
+  const header = findCsvHeader(normalizeLineEnds(text.slice(0, HEADER_SEARCH_LENGTH)));
   if (!header) {
     const file = yield* parseClippings(text);
     if (file.entryCount > file.skipCounts.unreadable) return file;
     throw new AppError(options.isClippingsExpected ? 'noEntries' : 'noHeader');
   }
-  const rows = yield* scaleSteps(readCsvRows(text, header), 0, 0.3);
+  const rows = yield* scaleSteps(readCsvRows(normalizeLineEnds(text), header), 0, 0.3);
   const detection = yield* scaleSteps(detectDateOrder(rows), 0.3, 0.4);
   let dateOrder = options.dateOrder;
   if ('order' in detection) dateOrder = detection.order;

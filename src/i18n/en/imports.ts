@@ -127,10 +127,8 @@ export const imports = {
   },
 
   clippingsBooksTitle: 'Books in this file',
-  unmatchedHint_one:
-    '{{count, number}} title doesn’t match your library. Tap it to choose where it goes.',
-  unmatchedHint_other:
-    '{{count, number}} titles don’t match your library. Tap one to choose where it goes.',
+  unmatchedHint_one: '{{count, number}} title has no match. Tap it to choose its place.',
+  unmatchedHint_other: '{{count, number}} titles have no match. Tap one to choose its place.',
   quoteCount_one: '{{count, number}} quote',
   quoteCount_other: '{{count, number}} quotes',
   noteCount_one: '{{count, number}} note',

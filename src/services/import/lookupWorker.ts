@@ -68,7 +68,7 @@ export function createLookupWorker({
         results.push([book, await covers.storeServerCover(book.coverUrl)]);
       } catch (error) {
         if (hasErrorCode(error, 'notFound')) results.push([book, null]);
-        else if (isRateLimited(error) || hasErrorCode(error, 'offline')) fatalError = error;
+        else if (hasErrorCode(error, 'offline', 'rateLimited')) fatalError = error;
         else serverErrors.push(error);
       }
     }
@@ -110,7 +110,7 @@ export function createLookupWorker({
       );
       return (await listBooks()).length === 0;
     } catch (error) {
-      if (isRateLimited(error)) rateLimitedAt = clock.now();
+      if (hasErrorCode(error, 'rateLimited')) rateLimitedAt = clock.now();
       return false;
     }
   }
@@ -128,12 +128,4 @@ export function createLookupWorker({
         return processPendingBooks();
       })),
   };
-}
-
-/** The body of a refused cover request is not parsed, so its error has only the HTTP status. */
-function isRateLimited(error: unknown): boolean {
-  return (
-    hasErrorCode(error, 'rateLimited', 'internalError') &&
-    (error.code === 'rateLimited' || error.details.status === 429)
-  );
 }

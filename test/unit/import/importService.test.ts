@@ -95,6 +95,27 @@ describe('fixtures', () => {
     },
   );
 
+  test.each(['\n', '\r', '\r\n', '\r\n\ufeff'])(
+    'clippings give the same result with the line end %j',
+    async (lineEnd) => {
+      const { file, library, expected } = CASES.find(
+        (testCase) => testCase.file === 'clippings-english.txt',
+      );
+      const text = readFixture(file).toString().replace(/\r?\n/g, lineEnd);
+      expect(await inspectImport(Buffer.from(text), { library })).toEqual(expected);
+    },
+  );
+
+  test('keywords and months are recognised with decomposed accents', async () => {
+    const { file, expected } = CASES.find(
+      (testCase) => testCase.file === 'clippings-languages.txt',
+    );
+    const text = readFixture(file)
+      .toString()
+      .replace(/^[-–] .*/gm, (line) => line.normalize('NFD'));
+    expect(await inspectImport(Buffer.from(text))).toEqual(expected);
+  });
+
   test('a truncated or mutated file is imported consistently, or refused with nothing written', async () => {
     const app = await createTestApp();
     const edit = fc.tuple(

@@ -75,8 +75,7 @@ test('nothing is sent if the reader declined', async () => {
 test('look-ups wait while offline or rate-limited, then resume', async () => {
   let isLimited = true;
   const app = await createLookupApp((request) => {
-    if (isLimited && typeof request === 'string')
-      throw new AppError('internalError', { status: 429 });
+    if (isLimited && typeof request === 'string') throw new AppError('rateLimited');
   });
   await importContent(app, CSV, { isLookupAllowed: true });
   app.device.network.state.setState({ mode: 'offline' });

@@ -8,7 +8,6 @@ import { parseTitleLine } from '@/domain/import/clippings/titleLine';
 import { parseDate, parseDateRanges } from '@/domain/import/csv/csvDates';
 import { CsvReader } from '@/domain/import/csv/csvReader';
 import { convertHtmlToText, parseInteger, splitNames } from '@/domain/import/csv/csvValues';
-import { normalizeText } from '@/domain/import/decodeText';
 import { parseImportFile } from '@/domain/import/importFile';
 import {
   createClippingsText,
@@ -23,7 +22,7 @@ function completeSteps(steps) {
   }
 }
 
-const parseFile = (text) => completeSteps(parseImportFile(normalizeText(text)));
+const parseFile = (text) => completeSteps(parseImportFile(text));
 const listReads = (text) =>
   parseFile(text).rows[0].book.reads.map(
     (read) => `${read.status} ${read.startedAt ?? ''}..${read.endedAt ?? ''}`,
@@ -253,7 +252,7 @@ describe('clippings', () => {
       '<このアイテムのクリップの上限に達しました>',
     ];
     const file = completeSteps(
-      parseClippings(normalizeText(createClippingsText(texts.map((text) => ({ text }))))),
+      parseClippings(createClippingsText(texts.map((text) => ({ text })))),
     );
     expect(file.clippings.map((clipping) => clipping.text)).toEqual(['Kept', texts[1], texts[2]]);
     expect(file.skipCounts.clippingLimit).toBe(1);

@@ -1,10 +1,11 @@
 import { collapseWhitespace } from '../../books/textKeys';
 import { ITEMS_PER_STEP, type Steps } from '../../steps';
+import { findEnd } from '../findEnd';
+import { hasLoneCarriageReturn, normalizeLineEnds } from '../lineEnds';
 import { memoizeLastCall } from './memoizeLastCall';
 import { type ClippingMetadata, createMetadataParser } from './metadataLine';
 
 const SEPARATOR_PATTERN = /={10}[^\S\n]*(?:\n|$)/y;
-const METADATA_LINE_PATTERN = /(?:^|\n)[-–][^\S\n][^\n|]*\|[^\n]*/;
 const LIMIT_MESSAGE_PATTERN = /^<[^<>=/]{10,}>$/;
 const LIMIT_KEYWORD_PATTERN = /clipping limit|上限/i;
 
@@ -25,10 +26,20 @@ export interface ClippingsFile {
 
 /** Removes the message that a Kindle appends to the highlight that reaches a publisher's limit. */
 function removeLimitMessage(body: string): string {
-  const index = body.endsWith('>') ? body.lastIndexOf('<') : -1;
+  const index = body[body.length - 1] === '>' ? body.lastIndexOf('<') : -1;
   return index > 0 && LIMIT_KEYWORD_PATTERN.test(body.slice(index))
     ? body.slice(0, index).trimEnd()
     : body;
+}
+
+/** Finds the first line that starts with a dash and whitespace and contains a vertical bar. */
+function findMetadataLine(block: string): { start: number; text: string } | null {
+  for (let start = 0; start < block.length; start = findEnd(block, '\n', start) + 1) {
+    if (block[start] !== '-' && block[start] !== '–') continue;
+    const text = block.slice(start, findEnd(block, '\n', start));
+    if (text[1]?.trim() === '' && text.includes('|')) return { start, text };
+  }
+  return null;
 }
 
 function parseEntry(
@@ -36,16 +47,17 @@ function parseEntry(
   collapseTitle: (text: string) => string,
   parseMetadataLine: (line: string) => ClippingMetadata | null,
 ): Clipping | EntrySkipReason {
-  const match = METADATA_LINE_PATTERN.exec(block);
-  if (!match) return 'unreadable';
-  const titleLine = collapseTitle(block.slice(0, match.index));
-  const metadata = parseMetadataLine(match[0]);
+  const line = findMetadataLine(block);
+  if (!line) return 'unreadable';
+  const titleLine = collapseTitle(block.slice(0, line.start));
+  const metadata = parseMetadataLine(line.text);
   if (!titleLine || !metadata) return 'unreadable';
   const { kind, pages, locations, createdAt } = metadata;
   if (kind === 'bookmark') return kind;
-  const body = block.slice(match.index + match[0].length).trim();
+  const body = normalizeLineEnds(block.slice(line.start + line.text.length).trim());
   if (!body) return 'empty';
-  if (kind === 'highlight' && LIMIT_MESSAGE_PATTERN.test(body)) return 'clippingLimit';
+  if (kind === 'highlight' && body[0] === '<' && LIMIT_MESSAGE_PATTERN.test(body))
+    return 'clippingLimit';
   return {
     kind,
     pages,
@@ -68,7 +80,9 @@ function findSeparator(text: string, offset: number): { start: number; end: numb
 }
 
 /** Parses the decoded text of a Kindle's "My Clippings.txt". */
-export function* parseClippings(text: string): Steps<ClippingsFile> {
+export function* parseClippings(fileText: string): Steps<ClippingsFile> {
+  // The CR of a Kindle's CRLF is trailing whitespace to this parser, so the file need not be copied.
+  const text = hasLoneCarriageReturn(fileText) ? normalizeLineEnds(fileText) : fileText;
   const file: ClippingsFile = {
     format: 'clippings',
     entryCount: 0,

@@ -15,7 +15,8 @@ function getMinOverlapLength(text: string): number {
 function containsStartOf(text: string, other: string): boolean {
   const head = other.slice(0, getMinOverlapLength(other));
   for (let index = text.indexOf(head); index >= 0; index = text.indexOf(head, index + 1)) {
-    if (other.startsWith(text.slice(index, index + other.length))) return true;
+    const overlap = text.slice(index, index + other.length);
+    if (overlap === other.slice(0, overlap.length)) return true;
   }
   return false;
 }

@@ -52,18 +52,16 @@ function createPartialSearch(titles: KeyedTitle[]) {
   const titlesByBaseKey = groupItems(titles, (title) => title.baseKey);
   const titlesByMainKey = groupItems(titles, (title) => title.mainKey);
   return (title: KeyedTitle): KeyedTitle[] => {
-    const matches = [
+    const isMatch = (other: KeyedTitle) =>
+      other.fullKey !== title.fullKey &&
+      (!other.volume || !title.volume || other.volume === title.volume) &&
+      haveCompatibleAuthors(title, other);
+    const candidateLists = new Set([
       titlesByBaseKey.get(title.baseKey),
       titlesByBaseKey.get(title.mainKey),
       titlesByMainKey.get(title.baseKey),
-    ]
-      .flatMap((candidates) => candidates ?? [])
-      .filter(
-        (other) =>
-          other.fullKey !== title.fullKey &&
-          (!other.volume || !title.volume || other.volume === title.volume) &&
-          haveCompatibleAuthors(title, other),
-      );
+    ]);
+    const matches = [...candidateLists].flatMap((candidates) => candidates?.filter(isMatch) ?? []);
     return matches.every((match) => match.fullKey === matches[0]?.fullKey) ? matches : [];
   };
 }

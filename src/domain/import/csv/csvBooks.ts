@@ -34,9 +34,8 @@ const MAX_YEAR = 9_999;
 const FOOTER_LABEL_PATTERN = /^((grand |sub)?totals?|sum|average|count):?$|^[^\p{L}\p{N}]+$/iu;
 
 /** A part of a row that could not be read. The rest of the row is imported. */
-export type RowWarning =
-  'date' | 'rating' | 'pageCount' | 'readCount' | 'readHistory' | 'truncated';
-export type RowSkipReason = 'missingTitle' | 'misaligned' | 'notABook';
+type RowWarning = 'date' | 'rating' | 'pageCount' | 'readCount' | 'readHistory' | 'truncated';
+type RowSkipReason = 'missingTitle' | 'misaligned' | 'notABook';
 
 export interface BookRow {
   rowNumber: number;

@@ -58,7 +58,7 @@ function createBookIndex<Value>(multiVolumeKeys: Set<string>) {
 }
 
 function mergeBooks(group: RowGroup): ImportedBook {
-  const [{ book: first, rowNumber }] = group;
+  const [{ book: first }] = group;
   const books = group.map((row) => row.book);
   const findFirstValue = <Field extends keyof ImportedBook>(field: Field) =>
     (books.find((book) => book[field] !== null) ?? first)[field];

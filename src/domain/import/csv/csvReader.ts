@@ -1,4 +1,5 @@
 import { AppError } from '../../appError';
+import { findEnd } from '../findEnd';
 
 const QUOTE_CODE = 0x22;
 const LINE_FEED_CODE = 0x0a;
@@ -65,10 +66,4 @@ export class CsvReader {
     this.delimiterIndex = delimiterIndex;
     return cells.slice(0, cellCount);
   }
-}
-
-/** Returns the index of the first `terminator` from `offset`, or the length of `text`. */
-export function findEnd(text: string, terminator: string, offset: number): number {
-  const index = text.indexOf(terminator, offset);
-  return index < 0 ? text.length : index;
 }

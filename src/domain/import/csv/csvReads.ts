@@ -3,7 +3,7 @@ import type { LocalDate } from '../../localDate';
 import type { ImportedRead } from '../importedBook';
 import type { DateRange } from './csvDates';
 
-export interface RowStatus {
+interface RowStatus {
   shelf: Shelf;
   /** Status of the read that the row's shelf implies, besides its finished ones. */
   currentRead?: 'active' | 'abandoned';

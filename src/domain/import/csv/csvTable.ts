@@ -2,11 +2,11 @@ import { AppError, hasErrorCode } from '../../appError';
 import { unescapeFormula } from '../../export/csvCells';
 import { READ_HISTORY_COLUMN } from '../../export/readHistory';
 import { ITEMS_PER_STEP, type Steps } from '../../steps';
+import { findEnd } from '../findEnd';
 import { MAX_RECORD_COUNT } from '../limits';
-import { CsvReader, findEnd } from './csvReader';
+import { CsvReader } from './csvReader';
 
 const HEADER_SEARCH_LINE_COUNT = 20;
-const MAX_HEADER_LENGTH = 100_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Excel's delimiter declaration. A spreadsheet does not show it as a row. */
 const DECLARATION_PATTERN = /^"?sep=(.)"?\n/i;
@@ -91,7 +91,6 @@ export function findCsvHeader(text: string): CsvHeader | null {
   for (let rowNumber = 1; rowNumber <= HEADER_SEARCH_LINE_COUNT; rowNumber++) {
     const line = text.slice(offset, findEnd(text, '\n', offset));
     offset += line.length + 1;
-    if (line.length > MAX_HEADER_LENGTH) continue;
     for (const delimiter of [...declaredDelimiters, ...DELIMITERS]) {
       const header = matchHeader(readHeaderKeys(line, delimiter));
       if (header) return { ...header, delimiter, rowNumber, dataOffset: offset };
