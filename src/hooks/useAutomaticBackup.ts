@@ -8,12 +8,12 @@ import { usePreferences } from '@/stores/preferences';
  * background. `offerRestore` is called, in place of a new install's first upload, with the newest
  * existing backup.
  */
-export function useAutomaticBackup(offerRestore?: (backup: CloudBackup) => void): void {
+export function useAutomaticBackup(offerRestore: (backup: CloudBackup) => void): void {
   const { backup, device } = useServices();
   const isOnboardingDone = usePreferences((preferences) => preferences.isOnboardingDone);
   const runBackup = useEffectEvent(async () => {
     const existingBackup = await backup.runAutomaticBackup();
-    if (existingBackup) offerRestore?.(existingBackup);
+    if (existingBackup) offerRestore(existingBackup);
   });
 
   // A failed cleanup is repeated at the next launch.

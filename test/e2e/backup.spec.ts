@@ -1,7 +1,7 @@
 import { createLibraryBuilder } from '../../dev/sample/libraryBuilder';
 import { chooseBackupFile, exportBackup } from './support/backupSteps';
 import { expect, test } from './support/fixtures';
-import { answerAnalyticsConsent } from './support/onboardingSteps';
+import { answerAnalyticsConsent, completeOnboarding } from './support/onboardingSteps';
 
 const API_PATH_PATTERN = /^\/(answers|books|covers|events|subscription)/;
 const NOTES_QUERY = 'select title, text from books join notes on book_id = books.id order by title';
@@ -129,6 +129,15 @@ test('a library moves to a new phone through the cloud, with a photo and a voice
     return JSON.stringify(contents);
   }, paths.flat());
   expect(restoredMedia).toBe(JSON.stringify(media));
+
+  await test.step('a backup that onboarding missed is offered at the next launch', async () => {
+    await selectPanelOption(app, 'Cloud account', 'indexing');
+    await app.pressReloadingButton('Switch to a new phone');
+    await completeOnboarding(app);
+    await selectPanelOption(app, 'Cloud account', 'available');
+    await app.reloadApp();
+    await expect(app.getByRole('dialog', 'Restore your library?')).toContainText('3 books');
+  });
 
   await app.pressReloadingButton('Reset');
   await app.getByRole('button', 'Skip').waitFor();

@@ -8,7 +8,7 @@ import { useAppTheme } from '@/contexts/theme';
 import { radii } from '@/theme/metrics';
 import { FadeInView } from './FadeInView';
 
-export const ONBOARDING_STEPS = ['shelves', 'focus', 'rereads', 'consent', 'backup'] as const;
+const ONBOARDING_STEPS = ['shelves', 'focus', 'rereads', 'consent', 'backup'] as const;
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
 export interface StepProps {
