@@ -166,6 +166,8 @@ export function createFakeScreenTime({ clock, createState, permissions }: FakeCo
       if (getRemainingMs() === 0) liftBlock();
       return state.getState().blockedAppIds.length > 0 ? describeBlock() : null;
     },
+
+    getUptimeMs: async () => getUptimeMs(),
   };
 
   return {

@@ -60,6 +60,7 @@ export interface ScreenTime {
    * Call it before the picker and before starting a session; reconciliation does not need it.
    * iOS shows the system prompt; Android shows a screen that leads to the usage-access and
    * display-over-apps settings. A refusal resolves with `denied`.
+   * @throws `ERR_UNAVAILABLE` if iOS cannot process the request, as when it is offline.
    */
   requestAuthorization(): Promise<ScreenTimeAuthorization>;
 
@@ -92,4 +93,7 @@ export interface ScreenTime {
 
   /** Reads the block in force, or `null`. Lifts a block whose deadline has passed. */
   getActiveBlock(): Promise<ActiveBlock | null>;
+
+  /** Reads the monotonic clock: the time since boot, including sleep. Needs no authorization. */
+  getUptimeMs(): Promise<number>;
 }

@@ -106,7 +106,7 @@ describe.each(['Europe/London', 'America/New_York', 'Asia/Kathmandu'])(
         const startSeconds = Math.floor(step.wallMs / 1000) - 16 * 60;
         const unlockSeconds = Math.ceil(step.unlockAtMs / 1000);
         expect(lines[index * 2 + 1].split(',')).toEqual([
-          `unlock.${unlockSeconds} ${startSeconds} ${unlockSeconds}`,
+          `unlock.${unlockSeconds} ${startSeconds} ${unlockSeconds} required`,
           `fallback.${unlockSeconds} ${startSeconds} ${unlockSeconds + 5 * 60}`,
           `timeOfDay.${unlockSeconds} ${formatTime(startSeconds * 1000)} ${formatTime(unlockSeconds * 1000)}`,
         ]);

@@ -12,4 +12,9 @@ export const sessionSettings = {
   hasRequestedNotifications: defineSetting('hasRequestedNotifications', false),
   /** Applies to the latest session. */
   blockingFailure: defineSetting<BlockingFailure | null>('sessionBlockingFailure', null),
+  /** The phone's uptime at the start of the latest session. */
+  startUptime: defineSetting<{ sessionId: string; uptimeMs: number } | null>(
+    'sessionStartUptime',
+    null,
+  ),
 };

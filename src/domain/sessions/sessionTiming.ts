@@ -35,6 +35,18 @@ export function getMaxRemainingMs(session: Session): number {
   return session.state === 'paused' ? Math.max(unreadMs, PAUSE_TIMEOUT_MS) : unreadMs;
 }
 
+/**
+ * Returns the wall clock's advance since `session` started, minus the uptime's advance. It is
+ * negative only if the clock was set back. Time before a reboot is not counted.
+ */
+export function getClockOffsetMs(
+  session: Session,
+  { startUptimeMs, uptimeMs, nowMs }: Record<'startUptimeMs' | 'uptimeMs' | 'nowMs', number>,
+): number {
+  const elapsedMs = uptimeMs < startUptimeMs ? uptimeMs : uptimeMs - startUptimeMs;
+  return nowMs - session.startedAt - elapsedMs;
+}
+
 /** Formats a duration as "4:05" or "1:04:05", rounded up to a second. */
 export function formatCountdown(durationMs: number): string {
   const totalSeconds = Math.ceil(durationMs / 1000);

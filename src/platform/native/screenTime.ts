@@ -20,5 +20,6 @@ export function createScreenTime(): ScreenTime {
         .catch(throwScreenTimeError),
     clearBlock: () => screenTimeModule.clearBlock().catch(throwScreenTimeError),
     getActiveBlock: () => screenTimeModule.getActiveBlock().catch(throwScreenTimeError),
+    getUptimeMs: () => screenTimeModule.getUptimeMs().catch(throwScreenTimeError),
   };
 }

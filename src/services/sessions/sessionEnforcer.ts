@@ -6,6 +6,7 @@ import type { Session } from '@/domain/sessions/session';
 import { type BlockingFailure, sessionSettings } from '@/domain/sessions/sessionSettings';
 import {
   CLOCK_TOLERANCE_MS,
+  getClockOffsetMs,
   getMaxRemainingMs,
   getPlannedMs,
   getUnlockAtMs,
@@ -21,6 +22,9 @@ const BLOCKING_FAILURES: Partial<Record<ScreenTimeErrorCode, BlockingFailure>> =
   ERR_INVALID_SELECTION: 'invalidSelection',
 };
 
+/** Key in `flagStorage` of an end that the database refused, with the ID of its session. */
+const PENDING_END_KEY = 'pendingSessionEnd';
+
 interface EndRequest {
   endAtMs: number;
   isLogPending: boolean;
@@ -32,8 +36,9 @@ export function createSessionEnforcer(
     analytics,
     clock,
     database,
+    flagStorage,
     screenTime,
-  }: Dependencies<'analytics' | 'clock' | 'database' | 'screenTime'>,
+  }: Dependencies<'analytics' | 'clock' | 'database' | 'flagStorage' | 'screenTime'>,
   appSelector: AppSelector,
 ) {
   /** An end that is not stored yet. Reconciliation retries it instead of blocking again. */
@@ -78,11 +83,27 @@ export function createSessionEnforcer(
     analytics.trackEvent({ name: 'sessionEnded', isEarly });
   }
 
+  async function savePendingEnd(request: EndRequest): Promise<void> {
+    const sessionId = (await database.read(findActiveSession))?.id;
+    await flagStorage.setItem(PENDING_END_KEY, JSON.stringify({ sessionId, request }));
+  }
+
+  async function loadPendingEnd(session: Session): Promise<EndRequest | null> {
+    const saved: { sessionId?: string; request: EndRequest } | null = JSON.parse(
+      (await flagStorage.getItem(PENDING_END_KEY)) ?? 'null',
+    );
+    return saved?.sessionId === session.id ? saved.request : null;
+  }
+
   /** Lifts the block and then ends any active session. Each step runs even if the other fails. */
   async function endSession(isLogPending: boolean): Promise<null> {
     const request = { endAtMs: pendingEnd?.endAtMs ?? clock.now(), isLogPending };
     pendingEnd = request;
-    await clearBlock().finally(() => storeEnd(request));
+    try {
+      await clearBlock().finally(() => storeEnd(request));
+    } finally {
+      if (pendingEnd) await savePendingEnd(request).catch(() => undefined);
+    }
     return null;
   }
 
@@ -98,6 +119,20 @@ export function createSessionEnforcer(
       await appSelector.discardSelection();
     }
     return enforceSession(plainSession);
+  }
+
+  async function measureClockOffset(session: Session): Promise<number> {
+    const start = await database.read((executor) =>
+      readSetting(executor, sessionSettings.startUptime),
+    );
+    // Uptime is read first, so that the call's latency cannot make the offset negative.
+    const uptimeMs = await screenTime.getUptimeMs().catch(() => null);
+    if (start?.sessionId !== session.id || uptimeMs === null) return 0;
+    return getClockOffsetMs(session, {
+      startUptimeMs: start.uptimeMs,
+      uptimeMs,
+      nowMs: clock.now(),
+    });
   }
 
   /** Blocks, unblocks or ends as the stored `session` requires. Returns it if it is still active. */
@@ -133,9 +168,15 @@ export function createSessionEnforcer(
   async function reconcileSession(): Promise<Session | null> {
     if (pendingEnd) return endSession(pendingEnd.isLogPending);
     const session = await database.read(findActiveSession);
-    if (session) return enforceSession(session);
-    await clearBlock();
-    return null;
+    if (!session) return clearBlock().then(() => null);
+
+    pendingEnd = await loadPendingEnd(session).catch(() => null);
+    if (pendingEnd) return endSession(pendingEnd.isLogPending);
+
+    const offsetMs = await measureClockOffset(session);
+    return offsetMs < -CLOCK_TOLERANCE_MS
+      ? replaceSession(toShiftedSession(session, offsetMs))
+      : enforceSession(session);
   }
 
   return { endSession, enforceSession, reconcileSession, replaceSession };

@@ -54,6 +54,7 @@ export function createSessionService(
     | 'configuration'
     | 'createId'
     | 'database'
+    | 'flagStorage'
     | 'notifications'
     | 'permissions'
     | 'screenTime'
@@ -100,6 +101,7 @@ export function createSessionService(
   async function storeNewSession(
     executor: Executor,
     { bookId, plannedMinutes, isBlocking }: SessionRequest,
+    { startedAt, uptimeMs }: { startedAt: number; uptimeMs: number | null },
   ): Promise<Session> {
     const read = await findActiveRead(executor, bookId);
     if (!read) throw new AppError('sessionNeedsReadingShelf', { bookId });
@@ -108,7 +110,7 @@ export function createSessionService(
       bookId,
       readId: read.id,
       plannedMinutes,
-      startedAt: clock.now(),
+      startedAt,
       blocking: isBlocking,
       startPage: read.format === 'audio' ? null : await getReadPosition(executor, read),
     });
@@ -119,6 +121,12 @@ export function createSessionService(
     await writeSetting(executor, sessionSettings.isBlocking, isBlocking);
     await writeSetting(executor, sessionSettings.hasRequestedNotifications, true);
     await writeSetting(executor, sessionSettings.blockingFailure, null);
+    if (uptimeMs !== null) {
+      await writeSetting(executor, sessionSettings.startUptime, {
+        sessionId: session.id,
+        uptimeMs,
+      });
+    }
     return session;
   }
 
@@ -155,7 +163,13 @@ export function createSessionService(
       await requestPermissions(request.isBlocking);
       await runOperation(async () => {
         if (await enforcer.reconcileSession()) throw new AppError('sessionAlreadyActive');
-        const session = await database.write((executor) => storeNewSession(executor, request));
+        const start = {
+          startedAt: clock.now(),
+          uptimeMs: await screenTime.getUptimeMs().catch(() => null),
+        };
+        const session = await database.write((executor) =>
+          storeNewSession(executor, request, start),
+        );
         const isBlocking = (await enforcer.enforceSession(session))?.blocking ?? false;
         analytics.trackEvent({ name: 'sessionStarted', isBlocking });
       });
@@ -178,14 +192,6 @@ export function createSessionService(
       const session = await database.read(findActiveSession);
       if (session && !session.blocking) throw new AppError('blockFailed');
     },
-
-    /** Keeps the time read that was observed before the clock was set back. */
-    restoreTimeRead: (sessionId: string, readMs: number) =>
-      changeSession((session) =>
-        session.id === sessionId && session.state === 'running'
-          ? { ...session, readMs: Math.max(session.readMs, readMs) }
-          : session,
-      ),
 
     /**
      * Lifts any block and ends any active session. Its log sheet follows unless `isLogSkipped`.

@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/localDate';
 import { stepSessionMinutes } from '@/domain/sessions/sessionLength';
 import { formatCountdown, getTimeLeftMs } from '@/domain/sessions/sessionTiming';
 import { launchServices } from '@/services/launchServices';
+import { createSessionService } from '@/services/sessions/sessionService';
 import { createFakeDevice } from '../../../dev/fakes/device';
 import { createMemoryState } from '../../../dev/fakes/state';
 import { openNodeConnection } from '../../../dev/node/sqlite';
@@ -24,6 +25,13 @@ async function createSessionApp(options) {
     ...app,
     ...app.device,
     sessions,
+    /** Reconciles with a new service, as a launch after a kill does. */
+    relaunchApp: () =>
+      createSessionService({
+        ...app.device,
+        ...app.services,
+        database: app.database,
+      }).reconcileSession(),
     getSession: async () => (await sessions.getCurrentSession()).session,
     getBlockedCount: () => app.device.screenTime.state.getState().blockedAppIds.length,
   };
@@ -137,6 +145,26 @@ describe('ending', () => {
     expect(await getSession()).toMatchObject({ state: 'ended', readMs: MINUTE_MS });
   });
 
+  test('an end that cannot be stored survives a kill, and ends no later session', async () => {
+    const { sessions, clock, runSql, getSession, getBlockedCount, relaunchApp } =
+      await createSessionApp();
+    await sessions.startSession(REQUEST);
+    clock.advanceTime(MINUTE_MS);
+    await runSql('pragma query_only = on');
+    await expect(sessions.endSession()).rejects.toThrow();
+    await expect(relaunchApp()).rejects.toThrow();
+    expect(getBlockedCount()).toBe(0);
+
+    await runSql('pragma query_only = off');
+    clock.advanceTime(MINUTE_MS);
+    await relaunchApp();
+    expect(await getSession()).toMatchObject({ state: 'ended', readMs: MINUTE_MS });
+
+    await sessions.startSession(REQUEST);
+    await relaunchApp();
+    expect(getBlockedCount()).toBe(3);
+  });
+
   test('a database that fails to open unblocks', async () => {
     const { sessions, device, getBlockedCount } = await createSessionApp();
     await sessions.startSession(REQUEST);
@@ -181,29 +209,26 @@ describe('reconciling', () => {
     });
   });
 
-  test.each([10, 30])(
-    'a blocking session counts %i minutes although the clock was set back',
-    async (minutes) => {
-      const { sessions, clock, getSession } = await createSessionApp();
-      await sessions.startSession(REQUEST);
-      clock.shiftWallClock(-DAY_MS);
+  test.each([
+    { isBlocking: true, minutes: 10 },
+    { isBlocking: true, minutes: 30 },
+    { isBlocking: false, minutes: 10 },
+    { isBlocking: false, minutes: 30 },
+  ])(
+    'counts $minutes minutes after a kill and a clock set back (blocking: $isBlocking)',
+    async ({ isBlocking, minutes }) => {
+      const { sessions, clock, getSession, relaunchApp } = await createSessionApp();
+      await sessions.startSession({ ...REQUEST, isBlocking });
       clock.advanceTime(minutes * MINUTE_MS);
-      await sessions.reconcileSession();
-      expect(getTimeLeftMs(await getSession(), clock.now())).toBe(
-        Math.max(0, 25 - minutes) * MINUTE_MS,
-      );
+      for (const offsetMs of [-7 * MINUTE_MS, -DAY_MS]) {
+        clock.shiftWallClock(offsetMs);
+        await relaunchApp();
+        expect(getTimeLeftMs(await getSession(), clock.now())).toBe(
+          Math.max(0, 25 - minutes) * MINUTE_MS,
+        );
+      }
     },
   );
-
-  test('a plain session keeps the time observed before the clock was set back', async () => {
-    const { sessions, clock, getSession } = await createSessionApp();
-    await sessions.startSession({ ...REQUEST, isBlocking: false });
-    clock.advanceTime(10 * MINUTE_MS);
-    clock.shiftWallClock(-HOUR_MS);
-    await sessions.restoreTimeRead((await getSession()).id, 10 * MINUTE_MS);
-    clock.advanceTime(MINUTE_MS);
-    expect(getTimeLeftMs(await getSession(), clock.now())).toBe(14 * MINUTE_MS);
-  });
 
   test('the widget shows the finished session, and then the current book', async () => {
     const { sessions, clock, sessionStatus, getSession } = await createSessionApp();

@@ -51,7 +51,7 @@ export async function runSequence(
   let hasUnregisteredBlock = false;
   /** The model of the latest stored session. */
   let model = null;
-  /** The model at an end that is not stored yet. The process retries it until it is killed. */
+  /** The model at an end that is not stored yet. Every reconciliation retries it. */
   let pendingEndModel = null;
   answerPrompts(screenTime, () => appCount);
 
@@ -67,7 +67,6 @@ export async function runSequence(
 
   function killProcess() {
     appProcess = null;
-    pendingEndModel = null;
   }
 
   function isModelMatched(session, { state, plannedMs, readMs }) {
@@ -90,7 +89,8 @@ export async function runSequence(
       candidates.some((candidate) => isModelMatched(session, candidate)),
       'state and time read match the model',
     );
-    const isEndPending = session.state !== 'ended' && (command.name === 'end' || pendingEndModel);
+    const hasEndReturned = command.name === 'end' && !appProcess.isKilled;
+    const isEndPending = session.state !== 'ended' && (hasEndReturned || pendingEndModel);
     pendingEndModel = isEndPending ? expectedModel : null;
     if (!isEndPending && isModelMatched(session, expectedModel)) model = expectedModel;
   }
