@@ -1,15 +1,16 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { colord } from 'colord';
 import { useSyncExternalStore } from 'react';
 import { formatTime } from '@/i18n/format';
 import { subscribeToTime, useDeviceTime } from './useDeviceTime';
 
-/** expo-status-bar does nothing on the web, so the bar takes the colour of the header's first text. */
+/** expo-status-bar does nothing on the web, so the bar follows the header's first text. */
 function readHeaderColor(): string {
   const texts = [...document.querySelectorAll('[data-testid=app] [dir=auto]')];
   const headerText = texts.find((text) =>
     text.checkVisibility({ visibilityProperty: true, opacityProperty: true }),
   );
-  return headerText ? getComputedStyle(headerText).color : 'white';
+  return headerText && colord(getComputedStyle(headerText).color).isDark() ? 'black' : 'white';
 }
 
 export function StatusBar() {
