@@ -14,7 +14,7 @@ import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
 import { getYear } from '@/domain/localDate';
-import { useYearStatsQuery } from '@/hooks/queries/statsQueries';
+import { useTagTotalsQuery, useYearStatsQuery } from '@/hooks/queries/statsQueries';
 import { useToday } from '@/hooks/useToday';
 
 const SKELETON_HEIGHTS = [130, 100, 232, 180];
@@ -26,6 +26,8 @@ export function StatsScreen() {
   // Null follows the current year across New Year.
   const [chosenYear, setChosenYear] = useState<number | null>(null);
   const year = chosenYear ?? currentYear;
+  // Requested before the year, so that the tag card appears together with the other cards.
+  useTagTotalsQuery(year);
   const statsQuery = useYearStatsQuery(year);
 
   return (

@@ -78,7 +78,11 @@ export function BarChart({
   const valueText = formatMetric(metric, selectedValue);
   const valueWidth = estimateTextWidth(valueText) + 10;
   const valueCenter = Math.min(getCenter(selectedIndex, valueWidth), plotWidth - valueWidth / 2);
-  const valueTop = BASELINE - getBarHeight(selectedValue) - 4 - VALUE_HEIGHT;
+  // The value sits above every bar that it spans, so that it hides none.
+  const spannedValues = values.filter(
+    (_, index) => Math.abs(getCenter(index, 0) - valueCenter) < (valueWidth + barWidth) / 2,
+  );
+  const valueTop = BASELINE - getBarHeight(Math.max(...spannedValues)) - 4 - VALUE_HEIGHT;
 
   const drawing = (
     <Svg aria-hidden width={width} height={CHART_HEIGHT}>
@@ -125,6 +129,13 @@ export function BarChart({
       })}
       {!isEmpty && (
         <G>
+          <Line
+            x1={getCenter(selectedIndex, 0)}
+            x2={getCenter(selectedIndex, 0)}
+            y1={valueTop + VALUE_HEIGHT / 2}
+            y2={BASELINE - getBarHeight(selectedValue)}
+            stroke={colors.text}
+          />
           <Rect
             x={valueCenter - valueWidth / 2}
             y={valueTop}

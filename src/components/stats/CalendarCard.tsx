@@ -22,7 +22,7 @@ import { AXIS_FONT, useChartWidth } from './chartMetrics';
 import { ChartSlider } from './ChartSlider';
 
 const WEEKDAY_WIDTH = 16;
-const MONTH_HEIGHT = 22;
+const MONTH_HEIGHT = 26;
 const CELL_GAP = 2;
 const CELL_RADIUS = 2;
 const LABELED_ROWS = [0, 2, 4, 6];
@@ -187,7 +187,7 @@ export function CalendarCard({ year, days }: CalendarProps) {
 const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexWrap: 'wrap-reverse',
     justifyContent: 'space-between',
     columnGap: 8,
     marginTop: 10,

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenSheet } from '@/contexts/sheets';
@@ -17,6 +18,11 @@ import { RingProgress } from '../ui/RingProgress';
 import { Touchable } from '../ui/Touchable';
 import { GoalSheet } from './GoalSheet';
 
+/** Text in the narrow column beside the ring. */
+function DetailText(props: ComponentProps<typeof AppText>) {
+  return <AppText maxFontSizeMultiplier={1.5} {...props} />;
+}
+
 function StreakSummary({ dayCount, includesToday, longestDayCount }: Streak) {
   const { t } = useTranslation();
   return (
@@ -28,19 +34,19 @@ function StreakSummary({ dayCount, includesToday, longestDayCount }: Streak) {
           size={18}
           color={statsColors.streak}
         />
-        <AppText variant="strong" style={styles.fill}>
+        <DetailText variant="strong" style={styles.fill}>
           {dayCount > 0 ? t('stats.streak.current', { dayCount }) : t('stats.streak.none')}
-        </AppText>
+        </DetailText>
       </View>
       {!includesToday && (
-        <AppText variant="caption" color="mutedText">
+        <DetailText variant="caption" color="mutedText">
           {t(dayCount > 0 ? 'stats.streak.keep' : 'stats.streak.start')}
-        </AppText>
+        </DetailText>
       )}
       {longestDayCount > 0 && (
-        <AppText variant="caption" color="mutedText">
+        <DetailText variant="caption" color="mutedText">
           {t('stats.streak.longest', { count: longestDayCount })}
-        </AppText>
+        </DetailText>
       )}
     </View>
   );
@@ -93,15 +99,15 @@ export function GoalCard({
           style={[styles.line, styles.goalButton]}
         >
           <View style={styles.fill}>
-            <AppText variant="strong">{t('stats.goal.title')}</AppText>
-            <AppText
+            <DetailText variant="strong">{t('stats.goal.title')}</DetailText>
+            <DetailText
               variant={goal ? 'caption' : 'captionStrong'}
               color={goal ? 'mutedText' : 'accentText'}
             >
               {goal
                 ? t(`stats.goal.status.${goal.status}`, { count: goal.count })
                 : t('stats.goal.set')}
-            </AppText>
+            </DetailText>
           </View>
           <Icon name="create-outline" size={18} color="mutedText" />
         </Touchable>
@@ -114,7 +120,7 @@ export function GoalCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   ringCaption: { marginTop: -3 },
-  details: { flex: 1, gap: 6 },
+  details: { flex: 1, gap: 8 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   goalButton: { minHeight: MIN_TOUCH_SIZE },
   fill: { flex: 1 },

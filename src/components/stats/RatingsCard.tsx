@@ -1,21 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toStars } from '@/domain/rating';
+import { sumValues } from '@/domain/stats/totals';
 import { formatNumber } from '@/i18n/format';
 import type { YearStats } from '@/services/stats/statsService';
-import { StarRow } from '../rating/StarRow';
+import { AppText } from '../ui/AppText';
 import { BarChart } from './BarChart';
 import { ChartCard } from './ChartCard';
 
 export function RatingsCard({ ratingCounts }: Pick<YearStats, 'ratingCounts'>) {
   const { t } = useTranslation();
-  const [chosenIndex, setChosenIndex] = useState<number>();
-  const maxCount = Math.max(...ratingCounts);
-  const selectedIndex = chosenIndex ?? ratingCounts.lastIndexOf(maxCount);
+  const [selectedIndex, setSelectedIndex] = useState<number>();
+  const ratedCount = sumValues(ratingCounts);
   return (
     <ChartCard
       title={t('stats.ratings.title')}
-      accessory={maxCount > 0 && <StarRow rating={selectedIndex + 1} />}
+      accessory={
+        ratedCount > 0 && (
+          <AppText color="mutedText">{t('common.bookCount', { count: ratedCount })}</AppText>
+        )
+      }
     >
       <BarChart
         label={t('stats.ratings.chart')}
@@ -27,7 +31,7 @@ export function RatingsCard({ ratingCounts }: Pick<YearStats, 'ratingCounts'>) {
         getBarName={(index) => t('common.starCount', { count: toStars(index + 1) })}
         emptyMessage={t('stats.ratings.empty')}
         selectedIndex={selectedIndex}
-        onSelect={setChosenIndex}
+        onSelect={setSelectedIndex}
       />
     </ChartCard>
   );

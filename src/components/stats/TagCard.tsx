@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getYear } from '@/domain/localDate';
-import { useTagTotalsQuery } from '@/hooks/queries/statsQueries';
+import { INITIAL_TAG_COUNT, useTagTotalsQuery } from '@/hooks/queries/statsQueries';
 import { useToday } from '@/hooks/useToday';
 import { formatNumber } from '@/i18n/format';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
@@ -16,7 +16,6 @@ import { TextButton } from '../ui/TextButton';
 import { Touchable } from '../ui/Touchable';
 import { ChartCard } from './ChartCard';
 
-const INITIAL_TAG_COUNT = 5;
 const TAG_PAGE_SIZE = 20;
 
 export function TagCard({ year }: { year: number }) {
@@ -26,8 +25,7 @@ export function TagCard({ year }: { year: number }) {
   const [isAllTime, setIsAllTime] = useState(false);
   const [tagCount, setTagCount] = useState(INITIAL_TAG_COUNT);
   const filter = isAllTime ? {} : { year };
-  // One extra row shows whether more exist.
-  const tagsQuery = useTagTotalsQuery(filter.year, tagCount + 1);
+  const tagsQuery = useTagTotalsQuery(filter.year, tagCount);
 
   const scopeChips = (
     <View role="radiogroup" aria-label={t('stats.tags.scope')} style={styles.chips}>

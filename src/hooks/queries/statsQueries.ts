@@ -23,7 +23,11 @@ export function useYearsQuery() {
   );
 }
 
-export function useTagTotalsQuery(year: number | undefined, limit: number) {
+export const INITIAL_TAG_COUNT = 5;
+
+/** Loads one tag more than `tagCount`, which tells the caller whether others exist. */
+export function useTagTotalsQuery(year: number | undefined, tagCount = INITIAL_TAG_COUNT) {
+  const limit = tagCount + 1;
   return useLocalQuery(
     ['stats', 'tags', year, limit],
     ({ stats }) => stats.listTagTotals(year, limit),

@@ -9,7 +9,7 @@ export const stats = {
     notSet: 'Not set',
     set: 'Set a goal',
     sheetTitle: 'Your goal for {{year}}',
-    sheetHint: 'Rereads count. Books you read earlier, with no date, don’t.',
+    sheetHint: 'Rereads count. Books marked “Read earlier” don’t.',
     field: 'Books to finish',
     presets: { monthly: 'One a month', twiceMonthly: 'Two a month', weekly: 'One a week' },
     save: 'Save goal',
