@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { updateEntitlement } from '@/db/repositories/entitlementRepository';
 import { cloudUsageSetting } from '@/domain/ask/cloudUsage';
 import { MINUTE_MS } from '@/domain/localDate';
+import { scanUsageSetting } from '@/domain/quoteScan/scanUsage';
 import { appSettings } from '@/domain/settings';
 import { buildCompleteLibrary } from '../../../dev/sample/completeLibrary';
 import { findInvariantViolations } from '../../support/invariants';
@@ -255,6 +256,7 @@ async function storePhoneSettings({ database, services }, entitlement) {
   );
   await services.settings.setValue(appSettings.analyticsConsent, 'no');
   await services.settings.setValue(cloudUsageSetting, { monthKey: '2026-06', cloudAnswers: 5 });
+  await services.settings.setValue(scanUsageSetting, { dayKey: '2026-06-15', quotesScanned: 2 });
   await services.settings.setValue(appSettings.backupEnabled, false);
   await services.settings.setValue(appSettings.blockSelection, 'selection-token');
 }
@@ -264,7 +266,7 @@ test('deleting all data leaves no record or file, and keeps the phone’s settin
   await storePhoneSettings(app, { isPro: true });
   await app.restoreText(backupText);
   expect(await app.exportText()).not.toMatch(
-    /isPro|yearly|Consent|Enabled|cloudAnswers|selection-token/,
+    /isPro|yearly|Consent|Enabled|cloudAnswers|quotesScanned|selection-token/,
   );
   const expectedSettings = await app.runSql(PHONE_SETTINGS_QUERY);
   await app.backup.deleteAllData();
