@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { CaptureStep } from '@/components/quoteScan/CaptureStep';
 import { CropStep } from '@/components/quoteScan/CropStep';
 import { DarkAppearance } from '@/components/quoteScan/DarkAppearance';
@@ -17,6 +17,9 @@ export function QuoteScanScreen({ navigation, route }: ScreenProps<'QuoteScan'>)
   const [framing, setFraming] = useState(FULL_FRAMING);
   const [page, setPage] = useState<ScannedPage | null>(null);
   const openQuoteEditor = () => navigation.replace('QuoteEditor', { bookId });
+
+  // On iOS, swiping back would compete with dragging across the photo.
+  useEffect(() => navigation.setOptions({ gestureEnabled: photo === null }), [navigation, photo]);
 
   function discardPhoto() {
     setPhoto(null);

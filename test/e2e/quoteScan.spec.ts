@@ -52,7 +52,7 @@ test('highlights, circles, taps and undoes, then saves corrected quotes', async 
   await app.pressButton('Mark another');
   const points = await locateWords(app, 'Her finely-touched spirit had still its fine issues,');
   await app.page.mouse.click(points[0].x, points[0].y);
-  await expect(app.getByText('Starts at “Her”. Now tap the last word.')).toBeVisible();
+  await expect(app.getByText('Starts at “Her” – now tap the last word.')).toBeVisible();
   await app.page.mouse.click(points.at(-1).x, points.at(-1).y);
   await expectMarked(app, ['Her finely-touched spirit had still its fine issues', highlighted]);
 

@@ -37,7 +37,7 @@ const FONT_FAMILY = 'Georgia, "Liberation Serif", serif';
 function drawPaper(context: CanvasRenderingContext2D): void {
   for (const [index, color] of ['#5d2f2a', '#cdbf9f', '#dccfb1', '#c9bb9b'].entries()) {
     context.fillStyle = color;
-    context.fillRect(-60, -60, WIDTH + 48 - index * 7, HEIGHT + 120);
+    context.fillRect(-60, index ? 38 : 24, WIDTH + 42 - index * 7, HEIGHT - (index ? 76 : 48));
   }
   const shading = context.createLinearGradient(-20, 0, WIDTH, 0);
   shading.addColorStop(0, '#d9ccb0');
@@ -46,7 +46,7 @@ function drawPaper(context: CanvasRenderingContext2D): void {
   shading.addColorStop(0.2, '#f5eddb');
   shading.addColorStop(1, '#eadfc7');
   context.fillStyle = shading;
-  context.fillRect(-60, -60, WIDTH + 21, HEIGHT + 120);
+  context.fillRect(-60, 38, WIDTH + 15, HEIGHT - 76);
 }
 
 /** Draws `text` and returns its axis-aligned box in fractions of the canvas. */

@@ -3,6 +3,11 @@ import { containsCjk } from './scripts';
 import { isHyphenatedAtLineEnd, type WordRange } from './selection';
 
 const OMISSION = ' … ';
+/** English compounds that keep their hyphen, such as "well-known" and "twenty-one". */
+const COMPOUND_PATTERNS = [
+  /^(?:self|well|half|ill)-(?!(?:ish(?:ly|ness)?|less(?:ly|ness)?|ness(?:es)?|hood|same|way|springs?|penny|pence|ing(?:ton)?)$)[a-z]+$/,
+  /^(?:twen|thir|for|fif|six|seven|eigh|nine)ty-[a-z]+$/,
+];
 
 const toBareWord = (text: string) => text.toLowerCase().replace(/[^\p{L}\p{M}\p{N}-]/gu, '');
 
@@ -14,7 +19,7 @@ function isCompound(head: string, tail: string, pageCompounds: Set<string>): boo
   if (/-(?:in|of|the|to|and|by)-/.test(compound)) {
     return /-(?:in|of|the|to|and|by)$/.test(head) || /^(?:in|of|the|to|and|by)-/.test(tail);
   }
-  return pageCompounds.has(compound);
+  return pageCompounds.has(compound) || COMPOUND_PATTERNS.some((pattern) => pattern.test(compound));
 }
 
 /** Returns the word at `index` and whatever separates it from the next word. */

@@ -7,7 +7,7 @@ export const quoteScan = {
   typeInstead: 'Type it instead',
   crop: {
     title: 'Frame the text',
-    hint: 'Drag the edges to leave out what you don’t need.',
+    hint: 'Drag the edges to crop the photo.',
     rotate: 'Rotate',
     retake: 'Retake',
     confirm: 'Read the page',
@@ -25,7 +25,7 @@ export const quoteScan = {
     highlight: 'Drag across the words, or tap the first and the last.',
     circle: 'Draw a loop around the words you want to keep.',
     move: 'Drag the photo, or tap the part you want to see.',
-    lastWord: 'Starts at “{{word}}”. Now tap the last word.',
+    lastWord: 'Starts at “{{word}}” – now tap the last word.',
   },
   changePhoto: 'Crop or retake',
   changePhotoTitle: 'Start again with the photo?',
