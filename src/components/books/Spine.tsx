@@ -66,7 +66,12 @@ export function SpineShape({
     )
     .join('');
   return (
-    <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
+    <Svg
+      width={Math.ceil(width * scale)}
+      height={Math.ceil(height * scale)}
+      preserveAspectRatio="none"
+      viewBox={`0 0 ${width} ${height}`}
+    >
       <Defs>
         <LinearGradient id={gradientId}>
           <Stop offset={0} stopColor={bookColors.shade} stopOpacity={0.22} />
