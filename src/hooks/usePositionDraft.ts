@@ -12,20 +12,24 @@ import type { Read } from '@/domain/reads/read';
 import { formatMinutes, formatNumber } from '@/i18n/format';
 import { playStepHaptic } from './haptics';
 
+interface DraftState extends PositionDraft {
+  /** Survives a switch of unit, which rounding to a percent would otherwise move. */
+  exactPosition?: number;
+}
+
 /** Holds the position that the reader is entering for `read`, and validates it against `range`. */
 export function usePositionDraft(read: Read, range: PositionRange, initialPosition: number) {
   const { t } = useTranslation();
-  // `exactPosition` survives a switch of unit, which rounding to a percent would otherwise move.
-  const createState = (
-    unit: PositionDraft['unit'],
-    exactPosition: number,
-  ): PositionDraft & { exactPosition?: number } => ({
+  const createState = (unit: PositionDraft['unit'], exactPosition: number): DraftState => ({
     ...createPositionDraft(unit, exactPosition, read.length),
     exactPosition,
   });
-  const [draft, setDraft] = useState(() =>
-    createState(read.format === 'audio' ? 'time' : 'page', initialPosition),
+  const [selectedUnit, setSelectedUnit] = useState<PositionDraft['unit']>(
+    read.format === 'audio' ? 'time' : 'page',
   );
+  const [editedDraft, setEditedDraft] = useState<DraftState | null>(null);
+  // Until it is edited, the draft follows `initialPosition`, which moves with the chosen date.
+  const draft = editedDraft ?? createState(selectedUnit, initialPosition);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const position = draft.exactPosition ?? parsePositionDraft(draft, read.length, range);
@@ -53,12 +57,15 @@ export function usePositionDraft(read: Read, range: PositionRange, initialPositi
         })
       : null,
     changeText: (changes: Partial<PositionDraft>) =>
-      setDraft({ ...draft, ...changes, exactPosition: undefined }),
-    changeUnit: (unit: PositionDraft['unit']) => setDraft(createState(unit, nearestPosition)),
+      setEditedDraft({ ...draft, ...changes, exactPosition: undefined }),
+    changeUnit(unit: PositionDraft['unit']) {
+      setSelectedUnit(unit);
+      if (editedDraft) setEditedDraft(createState(unit, nearestPosition));
+    },
     stepPosition(direction: 1 | -1) {
       const step = draft.unit === 'percent' ? Math.ceil((read.length ?? 1) / 100) : 1;
       playStepHaptic();
-      setDraft(
+      setEditedDraft(
         createState(draft.unit, clamp(nearestPosition + direction * step, range.min, range.max)),
       );
     },

@@ -19,6 +19,12 @@ async function submitValue(app, label, text) {
   await app.pressButton('Save progress');
 }
 
+async function tapBackdrop(app) {
+  // The backdrop ignores taps until the sheet has stopped moving.
+  await app.getByRole('button', 'Save progress').hover();
+  await app.getByRole('button', 'Close sheet').click({ position: { x: 100, y: 100 } });
+}
+
 const expectAlert = (app, text) =>
   expect(app.screen.getByRole('dialog').getByRole('alert')).toContainText(text);
 
@@ -38,6 +44,8 @@ test('acceptance check 5: page 120 of a 100-page book shows a validation error',
   }
   expect(await app.runSql('select end_page from sessions')).toEqual([[null]]);
 
+  await tapBackdrop(app);
+  await app.pressButton('Keep editing');
   await app.pressButton('Correct the page count');
   await app.getByRole('textbox', 'Pages').fill('160');
   await app.pressButton('Save');
@@ -53,6 +61,7 @@ test('acceptance check 5: page 120 of a 100-page book shows a validation error',
 
 test('an audiobook is logged in hours and minutes, up to its length', async ({ app }) => {
   const read = await launchWithPendingLog(app, { format: 'audio', audioMinutes: 250 }, 70);
+  await expect(getLogSheet(app)).toContainText('25 minutes listened');
   await expect(app.getByRole('textbox', 'Minutes')).toHaveValue('35');
   await submitValue(app, 'Hours', '4');
   await expectAlert(app, 'Enter a position from 1 h 10 min to 4 h 10 min.');
@@ -65,7 +74,7 @@ test('an audiobook is logged in hours and minutes, up to its length', async ({ a
 
 test('progress is logged without a timer, edited and deleted', async ({ app }) => {
   const read = await launchWithPendingLog(app, { pageCount: 200 }, 40);
-  await app.getByRole('button', 'Close sheet').click({ position: { x: 100, y: 100 } });
+  await tapBackdrop(app);
   await expect(getLogSheet(app)).toBeHidden();
   await app.openLink(`/books/${read.bookId}`);
 
@@ -94,4 +103,17 @@ test('progress is logged without a timer, edited and deleted', async ({ app }) =
     .getByRole('button', { name: 'Delete' })
     .click();
   await expect(app.getByRole('button', /Page 40 to 100/)).toBeVisible();
+});
+
+test('moving an unlogged session to an earlier day gives it no pages', async ({ app }) => {
+  const read = await launchWithPendingLog(app, { pageCount: 200 }, 40);
+  await tapBackdrop(app);
+  await app.openLink(`/reads/${read.id}`);
+  await app.pressButton(/No position logged/);
+  await app.pressButton(/^Read on/);
+  await app.screen.locator('input[type=date]').fill('2026-06-09');
+  await app.pressButton('Done');
+  await app.pressButton('Save progress');
+  await expect(app.getByRole('button', /9 Jun 2026.*No position logged/)).toBeVisible();
+  await expect(app.getByRole('button', /10 Jun 2026.*Page 0 to 40/)).toBeVisible();
 });

@@ -31,6 +31,21 @@ function launchAtSetup(app) {
   return app.launchApp({ records: builder.records, path: '/books/middlemarch/session' });
 }
 
+/** Runs in the page. Clicks `element`, and returns whether End can be tapped as soon as it appears. */
+function clickAndHitTestEnd(element) {
+  return new Promise((resolve) => {
+    new MutationObserver(() => {
+      const button = [...document.querySelectorAll('[role=button]')].find((candidate) =>
+        candidate.textContent.endsWith('End'),
+      );
+      if (!button) return;
+      const { x, y, width, height } = button.getBoundingClientRect();
+      resolve(button.contains(document.elementFromPoint(x + width / 2, y + height / 2)));
+    }).observe(document.body, { childList: true, subtree: true });
+    element.click();
+  });
+}
+
 const getMirror = (app, name) => app.panel.getByRole('button', { name, exact: true });
 
 test('acceptance check 4: a 1-minute session blocks 3 apps until the timer ends', async ({
@@ -104,7 +119,7 @@ test('a pause keeps apps blocked and ends the session at its deadline', async ({
   await expect(getTimer(app)).toContainText('left of 15 min');
   await app.advanceTime(6 * MINUTE_MS);
   await app.pressButton('Pause');
-  await expect(app.getByText(/Ends and unlocks them at 12:2\d/)).toBeVisible();
+  await expect(app.getByText(/Ends at 12:2\d unless you resume/)).toBeVisible();
   await expect(getMirror(app, 'Live activity')).toContainText('Paused · 3 apps blocked');
 
   await app.advanceTime(10 * MINUTE_MS);
@@ -211,6 +226,12 @@ test('double taps and links start one session, and an early end asks first', asy
   const tab = await app.screen.getByLabel('Stats', { exact: true }).boundingBox();
   const bar = await app.getByRole('button', 'Return to session').boundingBox();
   expect(tab.y + tab.height).toBeLessThanOrEqual(bar.y + 1);
+
+  await test.step('the second tap of a double tap on the bar cannot reach a control', async () => {
+    expect(await app.getByRole('button', 'Return to session').evaluate(clickAndHitTestEnd)).toBe(
+      false,
+    );
+  });
 
   await app.openLink('/settings');
   await app.pressButton(/^Unblock apps now/);

@@ -18,6 +18,7 @@ import { usePositionDraft } from '@/hooks/usePositionDraft';
 import { useToday } from '@/hooks/useToday';
 import { useConfirmation } from '../ui/ConfirmationSheet';
 import { DateRow } from '../ui/DateRow';
+import { useSheetDiscardGuard } from '../ui/discardGuards';
 import { InputField } from '../ui/InputField';
 import { QuerySheet } from '../ui/QuerySheet';
 import { RowGroup } from '../ui/RowGroup';
@@ -35,14 +36,14 @@ function LogItemForm({ log, target }: { log: ReadLog; target: LogTarget }) {
   const readId = log.read.id;
   const { session, entry } = resolveTarget(log, target);
   const [date, setDate] = useState(session?.lastRanOn ?? entry?.date ?? today);
-  const [minutesText, setMinutesText] = useState(
-    String(Math.floor((session?.readMs ?? 0) / MINUTE_MS)),
-  );
+  const storedMinutes = Math.floor((session?.readMs ?? 0) / MINUTE_MS);
+  const [minutesText, setMinutesText] = useState(String(storedMinutes));
   const minutes = parseWholeNumber(minutesText) ?? NaN;
   const isTimeValid = isInRange(minutes, SESSION_MINUTES_RANGE);
   const { range } = locateEntry(log, target, date, today);
   const field = usePositionDraft(log.read, range, entry?.endPosition ?? range.min);
   const hasPosition = entry !== undefined || field.isChanged;
+  const requestClose = useSheetDiscardGuard(field.isChanged || minutes !== storedMinutes);
   const kind = target.sessionId ? 'Session' : 'Entry';
 
   const deletion = useAction(async () => {
@@ -63,11 +64,15 @@ function LogItemForm({ log, target }: { log: ReadLog; target: LogTarget }) {
   }
 
   return (
-    <Sheet title={t(`progress.edit${kind}`)} isTitleCentered>
+    <Sheet title={t(`progress.edit${kind}`)} isTitleCentered onRequestClose={requestClose}>
       <PositionInput field={field} />
       {target.sessionId !== undefined && (
         <InputField
-          label={t('progress.minutesReadField')}
+          label={t(
+            log.read.format === 'audio'
+              ? 'progress.minutesListenedField'
+              : 'progress.minutesReadField',
+          )}
           inputMode="numeric"
           value={minutesText}
           errorMessage={

@@ -13,6 +13,7 @@ import { usePositionDraft } from '@/hooks/usePositionDraft';
 import { useToday } from '@/hooks/useToday';
 import { formatMinutes } from '@/i18n/format';
 import { DateRow } from '../ui/DateRow';
+import { useSheetDiscardGuard } from '../ui/discardGuards';
 import { Notice } from '../ui/Notice';
 import { QuerySheet } from '../ui/QuerySheet';
 import { RowGroup } from '../ui/RowGroup';
@@ -32,10 +33,15 @@ function ProgressLogForm({ log }: { log: ReadLog }) {
   const range = isStartPosition
     ? getStartPositionRange(log)
     : locateEntry(log, {}, date, today).range;
-  const field = usePositionDraft(log.read, range, range.min);
+  const field = usePositionDraft(
+    log.read,
+    range,
+    isStartPosition ? log.read.startPosition : range.min,
+  );
+  const requestClose = useSheetDiscardGuard(field.isChanged);
 
   return (
-    <Sheet title={t('progress.logTitle')} isTitleCentered>
+    <Sheet title={t('progress.logTitle')} isTitleCentered onRequestClose={requestClose}>
       <PositionInput field={field} />
       <RowGroup>
         {!isStartPosition && <DateRow label={t('progress.date')} value={date} onChange={setDate} />}

@@ -10,6 +10,7 @@ import { usePositionDraft } from '@/hooks/usePositionDraft';
 import { useToday } from '@/hooks/useToday';
 import { FinishSheet } from '../reads/FinishSheet';
 import { AppText } from '../ui/AppText';
+import { useSheetDiscardGuard } from '../ui/discardGuards';
 import { Icon } from '../ui/Icon';
 import { PushButton } from '../ui/PushButton';
 import { QuerySheet } from '../ui/QuerySheet';
@@ -33,6 +34,8 @@ function SessionLogForm({ log, sessionId }: { log: ReadLog; sessionId: string })
     range,
     read.format === 'audio' ? Math.min(range.min + minutes, range.max) : range.min,
   );
+  const requestClose = useSheetDiscardGuard(field.isChanged);
+  const titleKey = read.format === 'audio' ? 'progress.minutesListened' : 'progress.minutesRead';
 
   // This sheet stays open under the finish sheet, so cancelling that one returns here.
   useEffect(() => {
@@ -40,7 +43,7 @@ function SessionLogForm({ log, sessionId }: { log: ReadLog; sessionId: string })
   }, [read.status, closeSheet]);
 
   return (
-    <Sheet title={t('progress.minutesRead', { count: minutes })} isTitleCentered>
+    <Sheet title={t(titleKey, { count: minutes })} isTitleCentered onRequestClose={requestClose}>
       {session?.blocking && (
         <View style={styles.unlocked}>
           <Icon name="lock-open-outline" size={16} color="successText" />

@@ -3,6 +3,7 @@ import { useServices } from '@/contexts/services';
 import { getStartPositionRange, type ReadLog } from '@/domain/progress/readLog';
 import { useReadLogQuery } from '@/hooks/queries/progressQueries';
 import { usePositionDraft } from '@/hooks/usePositionDraft';
+import { useSheetDiscardGuard } from '../ui/discardGuards';
 import { QuerySheet } from '../ui/QuerySheet';
 import { Sheet } from '../ui/Sheet';
 import { PositionInput } from './PositionInput';
@@ -12,11 +13,13 @@ function StartPositionForm({ log }: { log: ReadLog }) {
   const { t } = useTranslation();
   const { progress } = useServices();
   const field = usePositionDraft(log.read, getStartPositionRange(log), log.read.startPosition);
+  const requestClose = useSheetDiscardGuard(field.isChanged);
   return (
     <Sheet
       title={t('progress.startPosition')}
       subtitle={t('progress.startPositionHint')}
       isTitleCentered
+      onRequestClose={requestClose}
     >
       <PositionInput field={field} />
       <SaveProgressButton

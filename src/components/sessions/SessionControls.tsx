@@ -7,11 +7,14 @@ import { getExtensionMinutes } from '@/domain/sessions/sessionTransitions';
 import { playStepHaptic } from '@/hooks/haptics';
 import { useAction } from '@/hooks/useAction';
 import { useEndSessionPrompt } from './EndSessionSheet';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 export function SessionControls({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { sessions } = useServices();
   const confirmEnd = useEndSessionPrompt();
+  // These buttons appear where the start button or the session bar was just tapped.
+  const isGuarded = useDoubleTapGuard();
   const changeSession = useAction((operation: () => Promise<void>) => {
     playStepHaptic();
     return operation();
@@ -27,7 +30,7 @@ export function SessionControls({ session }: { session: Session }) {
     style: styles.button,
   } as const;
   return (
-    <View style={styles.controls}>
+    <View style={[styles.controls, isGuarded && styles.guarded]}>
       <PushButton
         {...buttonProps}
         label={t(isPaused ? 'sessions.active.resume' : 'sessions.active.pause')}
@@ -55,5 +58,6 @@ export function SessionControls({ session }: { session: Session }) {
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  guarded: { pointerEvents: 'box-only' },
   button: { flexGrow: 1, paddingHorizontal: 12 },
 });

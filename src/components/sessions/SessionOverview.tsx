@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   overview: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-evenly', gap: 14 },
   book: { alignSelf: 'stretch', alignItems: 'center' },
   title: { maxWidth: '100%', marginTop: 12 },
-  status: { alignSelf: 'stretch', minHeight: 63, justifyContent: 'center', gap: 12 },
+  status: { alignSelf: 'stretch', minHeight: 81, gap: 12 },
 });

@@ -34,6 +34,9 @@ export const progress = {
   minutesRead_zero: 'Under a minute read',
   minutesRead_one: '{{count, number}} minute read',
   minutesRead_other: '{{count, number}} minutes read',
+  minutesListened_zero: 'Under a minute listened',
+  minutesListened_one: '{{count, number}} minute listened',
+  minutesListened_other: '{{count, number}} minutes listened',
   appsUnlocked: 'Your apps are unlocked',
   save: 'Save progress',
   saved: 'Progress saved',
@@ -55,6 +58,7 @@ export const progress = {
   editSession: 'Edit session',
   editEntry: 'Edit progress',
   minutesReadField: 'Minutes read',
+  minutesListenedField: 'Minutes listened',
   deleteSessionTitle: 'Delete this session?',
   deleteSessionMessage:
     'Its time and the position you logged with it leave your history and stats.',

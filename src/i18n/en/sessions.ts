@@ -58,8 +58,8 @@ export const sessions = {
     running_one: 'It unlocks at {{time}}',
     running_other: 'They unlock at {{time}}',
     pausedUntil_zero: 'Ends at {{time}} unless you resume',
-    pausedUntil_one: 'Ends and unlocks it at {{time}} unless you resume',
-    pausedUntil_other: 'Ends and unlocks them at {{time}} unless you resume',
+    pausedUntil_one: 'Ends at {{time}} unless you resume.\nYour app unlocks then.',
+    pausedUntil_other: 'Ends at {{time}} unless you resume.\nYour apps unlock then.',
     return: 'Return to session',
   },
   failure: {
