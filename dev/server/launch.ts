@@ -3,14 +3,19 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { DatabaseError } from 'pg';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './databaseAdministration';
 import { startDevServer } from './startDevServer';
 
 const DATABASE_URL_HINT = 'set DATABASE_URL=postgresql://USER:PASSWORD@HOST:5432/hushleaf_dev';
+const POLL_INTERVAL_MS = 250;
 
 async function assertPortAvailable(port: number, optionName: string): Promise<void> {
+  if (!Number.isInteger(port) || port < 0 || port > 65_535) {
+    throw new Error(`--${optionName} must be a port number of at most 65535.`);
+  }
   // On macOS and Windows, a loopback listener and a wildcard listener do not conflict.
   for (const host of ['127.0.0.1', undefined]) {
     const probe = createServer().listen(port, host);
@@ -35,6 +40,13 @@ async function startApi(port: number) {
     );
   });
   return startDevServer({ databaseUrl, port, logLevel: 'error' });
+}
+
+/** Prints the addresses once `appUrl` accepts requests. */
+async function printAddresses(appUrl: string, apiDescription: string): Promise<void> {
+  while (!(await fetch(appUrl, { method: 'HEAD' }).catch(() => null)))
+    await setTimeout(POLL_INTERVAL_MS);
+  console.log(`\nHushleaf: ${appUrl}\nAPI:      ${apiDescription}\nPress Ctrl-C to stop.\n`);
 }
 
 /** Runs the API and Expo until Expo exits or a signal arrives, and returns the exit code. */
@@ -67,8 +79,7 @@ async function runDevServers(): Promise<number> {
     },
   );
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
-  console.log(`\nHushleaf: http://localhost:${values.port}`);
-  console.log(`API:      ${api?.url ?? 'fake client'}\nPress Ctrl-C to stop.\n`);
+  void printAddresses(`http://localhost:${values.port}`, api?.url ?? 'fake client');
 
   await once(expo, 'exit');
   await api?.close();

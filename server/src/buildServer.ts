@@ -13,7 +13,7 @@ import { eventRoutes } from './events/eventRoutes';
 import { healthRoutes } from './health/healthRoutes';
 import { ApiError } from './http/ApiError';
 import { drainConnectionsOnClose } from './http/drainConnectionsOnClose';
-import { handleError } from './http/handleError';
+import { handleClientError, handleError } from './http/handleError';
 import { registerOpenApi } from './http/registerOpenApi';
 import { requireAnonymousId } from './http/requireAnonymousId';
 import type { ReceiptVerifiers } from './subscriptions/receiptVerifier';
@@ -25,7 +25,7 @@ const BODY_LIMIT_BYTES = 320 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 
 export interface ServerSettings {
-  /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is believed. */
+  /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   /** Like the next three, a limit per client address and instance. It covers all other routes. */
   requestsPerMinute: number;
@@ -57,6 +57,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies,
     frameworkErrors: handleError,
+    clientErrorHandler: handleClientError,
     // Requests on open connections are served during shutdown; the pool outlives the server.
     return503OnClosing: false,
   });

@@ -1,16 +1,16 @@
-import { existsSync } from 'node:fs';
 import { MAX_ANSWER_TIMEOUT_MS } from '@hushleaf/contract/answers';
 import closeWithGrace from 'close-with-grace';
 import { buildServer } from './buildServer';
 import { parseConfiguration } from './configuration';
 import { createProductionDependencies } from './createProductionDependencies';
 import { applyMigrations } from './database/applyMigrations';
+import { loadEnvironmentFile } from './loadEnvironmentFile';
 
 /** Long enough for the slowest request, a cloud answer, to finish. */
 const SHUTDOWN_TIMEOUT_MS = MAX_ANSWER_TIMEOUT_MS + 10_000;
 
 async function startServer(): Promise<void> {
-  if (existsSync('.env')) process.loadEnvFile();
+  loadEnvironmentFile();
   const configuration = parseConfiguration(process.env);
   const { DATABASE_URL, HOST, PORT } = configuration.core;
   const dependencies = createProductionDependencies(configuration);

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { PaywallHero } from '@/components/pro/PaywallHero';
@@ -11,7 +11,7 @@ import { PaywallLinks } from '@/components/pro/PaywallLinks';
 import { PlanPicker } from '@/components/pro/PlanPicker';
 import { ProFeatureList } from '@/components/pro/ProFeatureList';
 import { PurchaseButton } from '@/components/pro/PurchaseButton';
-import { hasPurchaseNotice, PurchaseNotice } from '@/components/pro/PurchaseNotice';
+import { PurchaseNotice } from '@/components/pro/PurchaseNotice';
 import { usePaywall } from '@/components/pro/usePaywall';
 import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/contexts/services';
@@ -66,11 +66,10 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
         }
       >
         <PaywallHero isCompact={isCompact} />
-        {hasPurchaseNotice(paywall) && (
-          <View onLayout={() => scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced })}>
-            <PurchaseNotice paywall={paywall} />
-          </View>
-        )}
+        <PurchaseNotice
+          paywall={paywall}
+          onShow={() => scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced })}
+        />
         {!isCompact && <ProFeatureList />}
         {!paywall.offerQuery.error && !paywall.isUnconfirmed && (
           <PlanPicker

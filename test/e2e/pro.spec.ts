@@ -1,5 +1,7 @@
 import { PRO_MONTHLY_ANSWER_LIMIT } from '@hushleaf/contract/answers';
+import { colord } from 'colord';
 import sharp from 'sharp';
+import { darkColors, lightColors } from '@/theme/colors';
 import { createLibraryBuilder } from '../../dev/sample/libraryBuilder';
 import { expect, test } from './support/fixtures';
 import { completeOnboarding } from './support/onboardingSteps';
@@ -47,6 +49,8 @@ test('a trial, both plan switches and a cancellation', async ({ app }) => {
 
   await app.pressButton('Switch to yearly £19.99 a year');
   await pressStoreButton(app, 'Confirm');
+  await expect(app.getByText(/^Switches to yearly on \d/)).toBeVisible();
+  await app.pressPanelButton('Renew');
   await expect(app.getByRole('heading', 'Yearly plan')).toBeVisible();
   await expect(app.getByText(/^Renews on \d/)).toBeVisible();
 
@@ -102,9 +106,14 @@ test('a background is tried for free, hidden on expiry and back on renewal', asy
   await subscribeFromPaywall(app);
   await app.pressButton('Use this background');
   await expect(backgroundImage).toHaveAttribute('src', /aurora/);
+  const tabBar = app.screen.getByRole('tablist').locator('..');
+  const expectTabBarColors = (colors) =>
+    expect(tabBar).toHaveCSS('background-color', colord(colors.background).toRgbString());
+  await expectTabBarColors(darkColors);
 
   await app.pressPanelButton('Expire');
   await expect(backgroundImage).toHaveCount(0);
+  await expectTabBarColors(lightColors);
   await app.openLink('/pro');
   await expect(app.getByRole('radio', 'Monthly Billed every month £2.99')).toBeChecked();
   await expect(app.getByRole('button', 'Subscribe')).toBeVisible();

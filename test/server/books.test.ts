@@ -45,6 +45,13 @@ const WORKS = [
   createWork('Angels & Demons', 'Dan Brown'),
   createWork('Good Omens', 'Terry Pratchett|Neil Gaiman'),
   createWork('The Cat in the Hat', 'Dr. Seuss'),
+  createWork('Fourth Wing', 'Rebecca Yarros', 8000),
+  createWork('4th Wing Command', 'A. Pilot', 1),
+  createWork('The 7 Habits of Highly Effective People', 'Stephen R. Covey'),
+  createWork('Twenty Thousand Leagues Under the Sea', 'Jules Verne'),
+  createWork('A Court of Thorns and Roses', 'Sarah J. Maas'),
+  createWork('The Idiot', 'Fyodor Dostoevsky'),
+  createWork('The Bachman Books', 'Stephen King', 200),
   createWork('The Hot Zone', 'Richard Preston'),
   createWork('It', 'Stephen King', 1000),
   createWork('It Ends with Us', 'Colleen Hoover', 5000),
@@ -101,7 +108,18 @@ describe('GET /books/search', () => {
         'middlemarch goerge eliot',
         'the middlemarch',
         'middlemarch penguin classics',
+        'Middlemarch: A Study of Provincial Life by George Eliot',
+        'george eliot novels',
       ],
+      'Fourth Wing': ['4th wing', 'Fourth Wing (The Empyrean Book 1)'],
+      'The 7 Habits of Highly Effective People': ['seven habits'],
+      'Twenty Thousand Leagues Under the Sea': [
+        '20000 leagues',
+        '20,000 leagues',
+        'twen thous leagues',
+      ],
+      'A Court of Thorns and Roses': ['acotar', 'courts of thorn and rose'],
+      'The Idiot': ['dostoyevski'],
       [HOBBIT]: [
         'hobbit',
         'teh hobbit',
@@ -115,6 +133,7 @@ describe('GET /books/search', () => {
       [PHILOSOPHERS_STONE]: [
         'harry potter',
         'harry poter',
+        'harry potter book 1',
         'harrypotter and the phil',
         'jk rowling',
         'philosophers stone',
@@ -136,8 +155,8 @@ describe('GET /books/search', () => {
         'the cat on the hat',
         'dr suess',
       ],
-      It: ['it', 'ti stephen king', 'it stephen kign'],
-      'Catch-22': ['catch 22', 'catch22 heller', 'ＣＡＴＣＨ－２２'],
+      It: ['it', 'ti stephen king', 'it stephen kign', 'steven king', 'books by stephen king'],
+      'Catch-22': ['catch 22', 'catch twenty-two', 'catch22 heller', 'ＣＡＴＣＨ－２２'],
       'L’Étranger': ['letranger', "l'etranger", 'etranger camus', 'L’E\u0301tranger'],
       Snømannen: ['snomannen', 'jo nesbo'],
       Solaris: ['stanislaw lem', 'Stanisław'],
@@ -194,7 +213,7 @@ describe('GET /books/search', () => {
     },
   );
 
-  it.each(['', '  ', '\0', '!|():*<->', 'zzqxv', 'the zzqxv', 'it zzqxv', '9780306406157'])(
+  it.each(['', '  ', '\0', '!|():*<->', 'zzqxv', 'the zzqxv', 'it zzqxv', 'two', '9780306406157'])(
     'returns no books for %j',
     async (query) => {
       expect(await searchBooks(query)).toEqual([]);
@@ -237,6 +256,12 @@ describe('GET /books/search', () => {
       const response = await server.inject({ url: `/books/search?${query}`, headers });
       expect([response.statusCode, response.json().error.code]).toEqual([400, 'invalidRequest']);
     }
+  });
+
+  it("rejects a q beyond the HTTP parser's limit in the same format", async () => {
+    const address = await server.listen({ host: '127.0.0.1', port: 0 });
+    const response = await fetch(`${address}/books/search?q=${'a'.repeat(20_000)}`, { headers });
+    expect([response.status, (await response.json()).error.code]).toEqual([400, 'invalidRequest']);
   });
 });
 

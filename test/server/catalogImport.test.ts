@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -213,7 +214,7 @@ it('keeps serving while a long reader, such as a backup, delays the swap', async
   expect(await searchEntries('idiot')).toHaveLength(2);
 });
 
-it('the command migrates a new database, shows progress and reports bad rows', async () => {
+it('the command reads .env, migrates a new database, shows progress and reports bad rows', async () => {
   const { databaseUrl, drop } = await createTemporaryDatabase();
   onTestFinished(drop);
   const badRows = [
@@ -226,10 +227,12 @@ it('the command migrates a new database, shows progress and reports bad rows', a
   const filePath = writeDump(
     joinLines([...badRows, formatDumpRow('delete', '/works/OL60W', {})]) + COMBINED_DUMP,
   );
+  writeFileSync(path.join(directory, '.env'), `DATABASE_URL="${databaseUrl}"`);
+  const loaderPath = createRequire(import.meta.url).resolve('tsx/cjs');
   const { stdout, stderr } = await promisify(execFile)(
     process.execPath,
-    ['--import', 'tsx', 'server/src/catalog/importCommand.ts', filePath],
-    { env: { ...process.env, DATABASE_URL: databaseUrl } },
+    ['--require', loaderPath, path.resolve('server/src/catalog/importCommand.ts'), filePath],
+    { cwd: directory, env: { ...process.env, DATABASE_URL: undefined } },
   );
   expect(stderr).toContain(`Reading ${filePath}: 100%`);
   expect(stdout).toContain(

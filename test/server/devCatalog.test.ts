@@ -111,6 +111,8 @@ describe('seeded catalogue', () => {
   });
 
   test.each([
+    ['harry potter', "Harry Potter and the Philosopher's Stone"],
+    ['lotr', 'The Lord of the Rings'],
     ['les miserables', 'Les Misérables'],
     ['golden compass', 'The Golden Compass'],
     ['onyx storm', 'Onyx Storm'],

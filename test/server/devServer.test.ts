@@ -47,7 +47,11 @@ test('the next status request sees each change in the store', async () => {
     isTrial: false,
     expiresAt: purchase.expiresAt + 30 * 86_400_000,
   });
-  expect(await getStatusAfter('switchPlan', { plan: 'yearly' })).toMatchObject({ plan: 'yearly' });
+  expect(await getStatusAfter('switchPlan', { plan: 'yearly' })).toMatchObject({
+    plan: 'monthly',
+    renewalPlan: 'yearly',
+  });
+  expect(await getStatusAfter('renew')).toMatchObject({ plan: 'yearly' });
   expect(await getStatusAfter('switchPlan', { plan: 'monthly' })).toMatchObject({
     plan: 'yearly',
     renewalPlan: 'monthly',

@@ -180,5 +180,6 @@ test('serves an OpenAPI document generated from the contract', async () => {
   const { requestBody, responses, security } = paths['/answers'].post;
   expect(requestBody.content['application/json'].schema.properties.question.maxLength).toBe(500);
   expect(Object.keys(responses)).toEqual(['200', '4XX', '5XX']);
+  expect(paths['/covers/{id}'].get.responses[200].content).toHaveProperty(['image/*']);
   expect([security, paths['/health'].get.security]).toEqual([[{ anonymousId: [] }], undefined]);
 });

@@ -95,10 +95,7 @@ export function applyRequest(
         ? { ...account, pendingPlan: request.plan }
         : startPeriod(request.plan);
     case 'switchPlan':
-      if (!isActive) return account;
-      return purchase.plan === 'monthly' && request.plan === 'yearly'
-        ? startPeriod('yearly')
-        : updatePurchase({ renewalPlan: request.plan });
+      return isActive ? updatePurchase({ renewalPlan: request.plan }) : account;
     case 'finish':
       return purchase?.transactionId === request.transactionId
         ? updatePurchase({ isFinished: true })

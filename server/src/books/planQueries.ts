@@ -1,4 +1,4 @@
-import { createAuthorToken, createTitleToken } from '../catalog/searchText';
+import { createAcronymToken, createAuthorToken, createTitleToken } from '../catalog/searchText';
 import type { EntryQuery, WordNeighbor } from './catalogQueries';
 import { isWithinOneEdit } from './isWithinOneEdit';
 
@@ -14,8 +14,10 @@ const MAX_CORRECTION_COUNT = 24;
 const MAX_WHOLE_CORRECTION_COUNT = 8;
 const MAX_REDUCED_TERM_COUNT = 3;
 const MAX_SHORT_QUERY_WORD_COUNT = 3;
+/** The length of the prefix that retrieves candidates for a word with several typos. */
+const STEM_LENGTH = 5;
 /** Words that readers add: "dune by frank herbert", "pratchett and gaiman". */
-const CONNECTIVES = new Set(['and', 'by']);
+export const CONNECTIVES = new Set(['and', 'by']);
 export const ARTICLES = new Set(['the', 'a', 'an']);
 
 export interface Term {
@@ -72,7 +74,7 @@ export function listSuspects(terms: Term[]): Term[] {
   return (unknown.length ? unknown : sortByEntryCount(required)).slice(0, MAX_SUSPECT_COUNT);
 }
 
-/** Plans the queries for the text with a typo corrected or a surplus article removed. */
+/** Plans the queries for the text with a typo corrected, without its article, or as an acronym. */
 export function planCorrectedQueries(
   words: string[],
   terms: Term[],
@@ -104,25 +106,29 @@ export function planCorrectedQueries(
       planConjunction(terms.flatMap((term) => (group.includes(term) ? correctTerm(term) : term))),
     ),
     ...(ARTICLES.has(words[0] ?? '') ? planConjunction(terms.slice(1)) : []),
+    ...(words.length === 1 ? words.map(createAcronymToken).map(planExpression) : []),
   ];
 }
 
 /**
- * Plans the queries for each rare term alone, and for the text without one rare term or without
- * that term and an adjacent one. These cover surplus words and a misplaced space.
+ * Plans the queries for each rare term alone, for the stem of each unknown term, and for the text
+ * without one rare term or without that term and an adjacent one. These cover surplus words,
+ * several typos and a misplaced space.
  */
 export function planReducedQueries(terms: Term[]): EntryQuery[] {
   const rareTerms = sortByEntryCount(terms.filter((term) => term.entryCount > 0));
-  const omissions = listSuspects(terms)
-    .slice(0, MAX_REDUCED_TERM_COUNT)
+  const suspects = listSuspects(terms).slice(0, MAX_REDUCED_TERM_COUNT);
+  const stemQueries = suspects
+    .filter(({ word, entryCount }) => entryCount === 0 && word.length > STEM_LENGTH)
+    .map(({ word }) => planExpression(`${[...word].slice(0, STEM_LENGTH).join('')}:*`));
+  const omissions = suspects
     .map((term) => terms.indexOf(term))
     .flatMap((index) => [
       terms.toSpliced(index, 1),
       terms.toSpliced(index, 2),
       terms.toSpliced(Math.max(0, index - 1), 2),
     ]);
-  return [
-    ...rareTerms.slice(0, MAX_REDUCED_TERM_COUNT).map((term) => [term]),
-    ...omissions,
-  ].flatMap(planConjunction);
+  return [...rareTerms.slice(0, MAX_REDUCED_TERM_COUNT).map((term) => [term]), ...omissions]
+    .flatMap(planConjunction)
+    .concat(stemQueries);
 }

@@ -1,7 +1,8 @@
-import { getMainTitle, splitWords } from '../catalog/searchText';
+import { distance } from 'fastest-levenshtein';
+import { getMainTitle, listAcronyms, splitWords } from '../catalog/searchText';
 import { RESULT_LIMIT, type CatalogEntry } from './catalogQueries';
 import { isWithinOneEdit } from './isWithinOneEdit';
-import { ARTICLES } from './planQueries';
+import { ARTICLES, CONNECTIVES } from './planQueries';
 
 /**
  * The relative likelihood that a reader who wants a book types a query of each form. An entry's
@@ -17,12 +18,15 @@ export const MATCH_WEIGHTS = {
   wholeWithTypo: 15,
   /** Consecutive words from inside the title. */
   phrase: 3,
+  acronym: 2,
   /** Every word, in any position. */
   words: 1,
   surnameWithTypo: 0.8,
   prefixWithTypo: 0.2,
   /** The whole title and a few other words, such as a series or a publisher. */
   extendedTitle: 0.05,
+  /** Every word, shortened or misspelled. */
+  similarWords: 0.02,
   /** Found only by a corrected or reduced query, and in none of the forms above. */
   approximate: 0.001,
 };
@@ -33,6 +37,8 @@ const REWORDED_FACTOR = 0.1;
 const PARTIAL_NAME_FACTOR = 0.2;
 /** The least share of a query that an extended title must cover. */
 const MIN_TITLE_SHARE = 0.4;
+/** Two words are similar if they differ by at most one edit for this many characters. */
+const CHARACTERS_PER_EDIT = 3.3;
 
 export interface ScoredEntry {
   entry: CatalogEntry;
@@ -79,8 +85,25 @@ function getFormWeight(queryKey: string, form: string): number {
   return isPrefixWithTypo(queryKey, form) ? MATCH_WEIGHTS.prefixWithTypo : 0;
 }
 
-/** Scores `entry` for the query whose joined words are `queryKey`, at no less than `minWeight`. */
-export function scoreEntry(entry: CatalogEntry, queryKey: string, minWeight: number): ScoredEntry {
+function hasSimilarWords(queryWords: string[], entryWords: string[]): boolean {
+  const isSimilar = (queryWord: string, word: string) =>
+    word.startsWith(queryWord) ||
+    distance(queryWord, word) * CHARACTERS_PER_EDIT <= Math.max(queryWord.length, word.length);
+  return queryWords.every(
+    (queryWord) =>
+      ARTICLES.has(queryWord) ||
+      CONNECTIVES.has(queryWord) ||
+      entryWords.some((word) => isSimilar(queryWord, word)),
+  );
+}
+
+/** Scores `entry` for `queryWords`, at no less than `minWeight`. */
+export function scoreEntry(
+  entry: CatalogEntry,
+  queryWords: string[],
+  minWeight: number,
+): ScoredEntry {
+  const queryKey = queryWords.join('');
   const mainTitle = getMainTitle(entry.title);
   const titles = listTitleForms(entry.title, 1);
   if (mainTitle !== entry.title) titles.push(...listTitleForms(mainTitle, NO_SUBTITLE_FACTOR));
@@ -111,6 +134,11 @@ export function scoreEntry(entry: CatalogEntry, queryKey: string, minWeight: num
     if (queryKey.includes(key) && key.length >= MIN_TITLE_SHARE * queryKey.length) {
       weights.push(factor * MATCH_WEIGHTS.extendedTitle);
     }
+  }
+  if (Math.max(wholeNameWeight, ...weights) < MATCH_WEIGHTS.words) {
+    if (listAcronyms(entry.title).includes(queryKey)) weights.push(MATCH_WEIGHTS.acronym);
+    const entryWords = splitWords(entry.title).concat(...authorWords);
+    if (hasSimilarWords(queryWords, entryWords)) weights.push(MATCH_WEIGHTS.similarWords);
   }
   const weight = Math.max(wholeNameWeight, ...weights);
   return {

@@ -2,12 +2,17 @@ import { computeSha256 } from '../computeSha256';
 import type { CatalogEdition, CatalogWork } from './catalogWork';
 import type { CopyRow } from './copyRows';
 import {
+  createAcronymToken,
   createTitleToken,
   getMainTitle,
+  listAcronyms,
   listAuthorTokens,
   listTitleTokens,
   splitWords,
 } from './searchText';
+
+/** Readers abbreviate only well-known titles. */
+const MAX_ACRONYM_RANK = 2_000;
 
 interface TitleGroup {
   title: string;
@@ -86,6 +91,7 @@ export function createWorkRows(work: CatalogWork, workRank: number, firstEntryId
     }
     const edition = index === 0 ? workEdition : selectTypicalEdition(editions);
     const popularityShare = index === 0 ? 1 : editions.length / maxGroupSize;
+    const acronyms = workRank <= MAX_ACRONYM_RANK && index === 0 ? listAcronyms(title) : [];
     return {
       id,
       work_rank: workRank,
@@ -98,7 +104,9 @@ export function createWorkRows(work: CatalogWork, workRank: number, firstEntryId
       title,
       authors,
       // Tokens contain no tsvector syntax, so the literal needs no quoting.
-      search_vector: listTitleTokens(title).concat(authorTokens).join(' '),
+      search_vector: listTitleTokens(title)
+        .concat(authorTokens, acronyms.map(createAcronymToken))
+        .join(' '),
     };
   });
   return { entries, editions: [...editionsByIsbn.values()] };

@@ -2,11 +2,12 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { applyMigrations } from '../database/applyMigrations';
 import { createPool } from '../database/createPool';
+import { loadEnvironmentFile } from '../loadEnvironmentFile';
 import type { ProgressListener } from './buildCatalog';
 import { importDumpFiles } from './importDumpFiles';
 import type { DumpFileReport } from './stageDumpFile';
 
-const USAGE = 'Usage: DATABASE_URL=postgresql://... npm run catalog:import -- FILE...';
+const USAGE = 'Usage: npm run catalog:import -- FILE...';
 const PROGRESS_INTERVAL_MS = 5_000;
 
 function formatCount(count: number): string {
@@ -42,8 +43,9 @@ async function runImport(): Promise<void> {
   });
   if (values.help) return console.log(USAGE);
   if (positionals.length === 0) throw new Error(`no FILE given. ${USAGE}`);
+  loadEnvironmentFile();
   const databaseUrl = process.env.DATABASE_URL;
-  if (!databaseUrl) throw new Error(`DATABASE_URL is not set. ${USAGE}`);
+  if (!databaseUrl) throw new Error('set DATABASE_URL in the environment or in .env');
   // npm runs scripts in the package root and passes the caller's directory in INIT_CWD.
   const filePaths = positionals.map((file) => path.resolve(process.env.INIT_CWD ?? '', file));
 

@@ -2,6 +2,7 @@
 
 /** Keeps every token far below the size limit of an index entry. */
 const MAX_TOKEN_LENGTH = 48;
+const MIN_ACRONYM_LENGTH = 4;
 
 /** Letters that NFKD does not decompose, and letter variants that typists interchange. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -89,6 +90,18 @@ export function createTitleToken(words: string[]): string {
 /** The token that stands for an author's whole name, whatever its spacing. */
 export function createAuthorToken(words: string[]): string {
   return createKeyToken('@', words.join(''));
+}
+
+/** Lists the initials of a main title, with and without a leading "the": tlotr, lotr. */
+export function listAcronyms(title: string): string[] {
+  const words = splitWords(getMainTitle(title));
+  return (words[0] === 'the' ? [words, words.slice(1)] : [words])
+    .filter((form) => form.length >= MIN_ACRONYM_LENGTH)
+    .map((form) => form.map(([initial]) => initial).join(''));
+}
+
+export function createAcronymToken(acronym: string): string {
+  return createKeyToken('==', acronym);
 }
 
 /** Lists the words of `text` both split and joined at punctuation: j, r, jrr, tolkien. */

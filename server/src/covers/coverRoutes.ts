@@ -13,6 +13,13 @@ const coverParamsSchema = z.object({
   id: z.string().regex(/^[1-9]\d{0,9}$/, 'must be a positive integer of at most 10 digits'),
 });
 
+const coverResponse = {
+  200: {
+    description: 'A JPEG, PNG, WebP or GIF image',
+    content: { 'image/*': { schema: z.unknown() } },
+  },
+};
+
 export const coverRoutes: FastifyPluginAsyncZod<{ coverSource: CoverSource | null }> = async (
   server,
   { coverSource },
@@ -34,7 +41,9 @@ export const coverRoutes: FastifyPluginAsyncZod<{ coverSource: CoverSource | nul
 
   server.get(
     '/covers/:id',
-    { schema: { summary: 'Get a cover image', params: coverParamsSchema } },
+    {
+      schema: { summary: 'Get a cover image', params: coverParamsSchema, response: coverResponse },
+    },
     async ({ params }, reply) => {
       if (!cache) throw new ApiError('notConfigured', 'No cover source is configured');
       const { image } = await cache.forceFetch(Number(params.id)).catch((cause: unknown) => {

@@ -1,5 +1,6 @@
+import type { Socket } from 'node:net';
 import { ERROR_STATUS } from '@hushleaf/contract/errors';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseUnavailable } from '../database/isDatabaseUnavailable';
 import { ApiError } from './ApiError';
 
@@ -28,4 +29,19 @@ export function handleError(
   const status = ERROR_STATUS[code];
   if (status >= 500) request.log[status === 500 ? 'error' : 'warn']({ err: error }, message);
   void reply.status(status).send({ error: { code, message } });
+}
+
+/** Answers a request that Node's HTTP parser rejects, such as one with a URL over 16 KiB. */
+export function handleClientError(error: ConnectionError, socket: Socket): void {
+  const code = 'invalidRequest';
+  const message = `The request is malformed, too large or incomplete (${error.code})`;
+  const body = JSON.stringify({ error: { code, message } });
+  const headerLines = [
+    `HTTP/1.1 ${ERROR_STATUS[code]} Bad Request`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${body.length}`,
+  ];
+  if (socket.writable) socket.write([...headerLines, '', body].join('\r\n'));
+  socket.destroy();
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenSheet } from '@/contexts/sheets';
+import { AppThemeProvider } from '@/contexts/theme';
 import { TextButton } from '../ui/TextButton';
 import { SubscriptionTermsSheet } from './SubscriptionTermsSheet';
 import { useRestorePurchases } from './useRestorePurchases';
@@ -16,7 +17,13 @@ export function PaywallLinks() {
       <TextButton label={restore.label} onPress={restore.run} />
       <TextButton
         label={t('pro.terms.link')}
-        onPress={() => openSheet(<SubscriptionTermsSheet />)}
+        onPress={() =>
+          openSheet(
+            <AppThemeProvider appearance="dark">
+              <SubscriptionTermsSheet />
+            </AppThemeProvider>,
+          )
+        }
       />
       <TextButton label={t('pro.privacy')} onPress={() => navigation.navigate('Privacy')} />
     </View>

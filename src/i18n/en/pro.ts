@@ -73,7 +73,7 @@ export const pro = {
     states: { active: 'Active', trial: 'Trial', cancelled: 'Cancelled' },
     switchTo: { monthly: 'Switch to monthly', yearly: 'Switch to yearly' },
     keep: { monthly: 'Stay on monthly', yearly: 'Stay on yearly' },
-    switched: 'Your plan is updated',
+    switched: 'The change applies from your next renewal',
     manage: 'Manage subscription',
     manageHint: 'Cancel or change how you pay',
     resumeHint: 'Turn renewal back on',

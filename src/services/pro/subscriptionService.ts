@@ -1,9 +1,14 @@
 import type { Plan } from '@hushleaf/contract/subscription';
 import { readEntitlement } from '@/db/repositories/entitlementRepository';
 import { AppError } from '@/domain/appError';
-import type { PurchaseResult } from '@/platform/billing';
-import { rethrowBillingError } from './billingErrors';
+import { BillingError, type PurchaseResult } from '@/platform/billing';
 import { createEntitlementSync, type SubscriptionDependencies } from './entitlementSync';
+
+/** Rethrows a `BillingError` as the `AppError` that has its message. */
+function rethrowBillingError(cause: unknown): never {
+  if (!(cause instanceof BillingError)) throw cause;
+  throw new AppError(cause.code === 'failed' ? 'storeFailed' : cause.code, {}, { cause });
+}
 
 export function createSubscriptionService(dependencies: SubscriptionDependencies) {
   const { billing, database } = dependencies;
