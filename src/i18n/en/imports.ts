@@ -46,6 +46,7 @@ export const imports = {
   },
 
   phases: { reading: 'Reading your file', importing: 'Adding to your library' },
+  finishing: 'Finishing…',
   progressMessage: 'Keep Hushleaf open. If you cancel, your library stays as it was.',
 
   dateOrderTitle: 'Which date is {{date}}?',

@@ -135,6 +135,7 @@ export function createImportService(
           await insertLibraryRecords(executor, createRecords());
           await checkpoint(0.1 + (0.9 * (index + 1)) / batches.length);
         }
+        options.onProgress?.(1);
         return plan;
       });
       analytics.trackEvent({
