@@ -10,6 +10,9 @@ import { buildNoteCondition, NEWEST_FIRST } from './noteEntryRepository';
 
 const { kind, id, bookId, createdAt, sequence, indexTerms } = noteEntries;
 
+/** A shorter stem is a substring of too many titles. */
+const MIN_TITLE_STEM_LENGTH = 4;
+
 const containsTerm = ({ pattern }: QuestionTerm) => sql`(instr(${indexTerms}, ${pattern}) > 0)`;
 
 /** Lists the newest entries that have text to answer from. */
@@ -82,9 +85,12 @@ export function listBookCandidates(
   const hasEntries = [notes, quotes, voiceNotes].map(
     (table) => sql`exists (select 1 from ${table} where book_id = books.id)`,
   );
-  const sharesWord = question.topicTerms.map(
-    ({ word }) => sql`instr(${books.searchKey}, ${toSearchKey(word)}) > 0`,
-  );
+  const sharesWord = question.topicTerms
+    .flatMap(({ word, pattern }) => {
+      const stem = pattern.trim();
+      return stem.length >= MIN_TITLE_STEM_LENGTH && stem !== word ? [word, stem] : word;
+    })
+    .map((text) => sql`instr(${books.searchKey}, ${toSearchKey(text)}) > 0`);
   const isTitleInQuestion = sql`instr(${toSearchKey(question.text)}, ${books.titleSortKey}) > 0`;
   return executor
     .select({ id: books.id, title: books.title, authors: books.authors })

@@ -16,26 +16,42 @@ const MAX_TERM_COUNT = 24;
 /** Words that frame a question and name no topic. */
 const FRAMING_WORDS = createWordSet(`
   according across book books brief briefly came come comes coming compare describe explain far find
-  found get give got highlight highlighted highlights jot jotted keep keeps kept lately latest library
+  found get give gave got highlight highlighted highlights jot jotted keep keeps kept lately latest library
   list made make mention mentioned mentions note noted notes overall overview passage passages please
   quotation quotations quote quoted quotes read recap recent recently recorded regarding related
   remind said save saved say saying says show sum summarise summarize summary take taken tell thing
-  things think thinking thinks thought thoughts took write written wrote everything
+  things think thinks thought thoughts took write written wrote everything tl dr tldr
   ai ecrit resume resumer resumen notas escribi fasse notizen geschrieben zusammen
   заметки заметках писал писала перескажи كتبت لخص ملاحظاتي`);
 
-/** Words that ask for a general view. Notes that contain them come first, but none has to. */
+/**
+ * Words that ask for a general view or are too common to name a topic. In an overview, notes that
+ * contain them come first.
+ */
 const BROAD_WORDS = createWordSet(`
-  author away back best big biggest character characters common connect connections dislike disliked
-  enjoy enjoyed favorite favorites favourite favourites feel felt idea ideas important impression
-  impressions insight insights interesting key last learn learned learnt lesson lessons like liked
-  line lines main may memorable month often opinion plot point points reading recur recurring remember
-  share stand stands stood story struck takeaway takeaways theme themes today topics week will writing
-  year`);
+  actually advice always argument arguments author away back bad best better big biggest character
+  characters common connect connections dislike disliked enjoy enjoyed example examples favorite
+  favorites favourite favourites feel felt first good happen happened happens help idea ideas
+  important impression impressions insight insights interesting key knew know last learn learned
+  learnt lesson lessons like liked line lines look looking main may mean means memorable month need
+  next often opinion people plot point points quiz reading recall recommend recur recurring remember
+  see share someone somewhere stand stands stood story struck surprised takeaway takeaways talk talks
+  theme themes thinking time tip tips today topics use useful want way ways week well will worst
+  worth writing year yesterday
+  english french german italian spanish`);
 
 const OVERVIEW_INTENT_PATTERN =
   /\b(summar|recap|overview|gist|takeaway|themes|patterns|favou?rite|book club|(my|these) (notes|quotes|highlights)|(this|the) (book|novel))/i;
-const STATED_TOPIC_PATTERN = /\b(?:about|on|mention\w*|regarding|concerning)\b(.*)/i;
+const COMPARISON_PATTERN = /\b(compar|contrast|differ|versus\b|vs\b)/i;
+const RECENCY_PATTERN =
+  /\b(recent|lately|latest|today|yesterday|(this|last) (week|month))|最近|최근/i;
+/** Captures the text after a preposition, or the direct object of "summarise". */
+const STATED_TOPIC_PATTERN =
+  /\b(?:about|on|mention\w*|regarding|concerning)\b(.*)|\b(?:summari[sz]e|recap|summary of) (\S+)$/i;
+/** Captures a one-word topic, as in "about time", which counts even if it is a broad word. */
+const FINAL_TOPIC_PATTERN = /\b(?:about|on|regarding) (\w+)\W*$/;
+const CAPITALIZED_WORD_PATTERN = /\p{Lu}\p{Ll}[\p{L}\p{M}'’]*/gu;
+const SENTENCE_START_PATTERN = /(?:^|[.!?] )\S+/g;
 
 /** Japanese and Chinese framing phrases and particles. */
 const CJK_FRAMING_PATTERN =
@@ -59,6 +75,7 @@ export interface ParsedQuestion {
   broadTerms: QuestionTerm[];
   kind?: NoteKind;
   isAboutRecentNotes: boolean;
+  isComparison: boolean;
 }
 
 /** Splits a run of unsegmented script into overlapping n-grams. */
@@ -96,14 +113,15 @@ export function parseQuestion(text: string): ParsedQuestion {
   const words = splitWords(text.replace(/\bvoice notes?\b/gi, 'notes')).filter(
     (word) => !isStopWord(word) && !FRAMING_WORDS.has(word),
   );
+  const finalTopic = FINAL_TOPIC_PATTERN.exec(text.toLowerCase())?.[1];
+  const isBroad = (word: string) => BROAD_WORDS.has(word) && word !== finalTopic;
   return {
     text,
-    topicTerms: createTerms(words.filter((word) => !BROAD_WORDS.has(word))),
-    broadTerms: createTerms(words.filter((word) => BROAD_WORDS.has(word))),
+    topicTerms: createTerms(words.filter((word) => !isBroad(word))),
+    broadTerms: createTerms(words.filter(isBroad)),
     kind: detectKind(text),
-    isAboutRecentNotes: /\b(recent|lately|latest|today|(this|last) (week|month))|最近|최근/i.test(
-      text,
-    ),
+    isAboutRecentNotes: RECENCY_PATTERN.test(text),
+    isComparison: COMPARISON_PATTERN.test(text),
   };
 }
 
@@ -112,18 +130,30 @@ export function filterMatchingTerms(terms: QuestionTerm[], text: string): Questi
   return terms.filter(({ pattern }) => indexTerms.includes(pattern));
 }
 
+const filterCapitalizedTerms = (terms: QuestionTerm[], text: string) =>
+  filterMatchingTerms(terms, text.match(CAPITALIZED_WORD_PATTERN)?.join(' ') ?? '');
+
+/** Returns the `terms` that `text` capitalizes other than at the start of a sentence. */
+const filterProperNouns = (terms: QuestionTerm[], text: string) =>
+  filterCapitalizedTerms(terms, text.replace(SENTENCE_START_PATTERN, ' '));
+
 /**
  * Whether an overview suits a question none of whose `terms` is in any note. They are then taken
- * for phrasing ("in three bullet points"), unless one is stated as the topic ("about whales").
+ * for phrasing ("in three bullet points"), unless they are the whole question, or one is a proper
+ * noun or is stated as the topic ("about whales").
  */
 export function isOverviewQuestion(
   { text }: ParsedQuestion,
   terms: QuestionTerm[],
-  hasNamedBook: boolean,
+  hasBookScope: boolean,
 ): boolean {
-  const [statedTopic] = parseQuestion(STATED_TOPIC_PATTERN.exec(text)?.[1] ?? '').topicTerms;
-  if (terms.some(({ pattern }) => pattern === statedTopic?.pattern)) return false;
-  return hasNamedBook || OVERVIEW_INTENT_PATTERN.test(text);
+  const topicText = STATED_TOPIC_PATTERN.exec(text)?.slice(1).join(' ') ?? '';
+  const [statedTopic] = parseQuestion(topicText).topicTerms;
+  const hasTopic =
+    (!isUnsegmented(text) && splitWords(text).length === terms.length) ||
+    filterProperNouns(terms, text).length > 0 ||
+    terms.some(({ pattern }) => pattern === statedTopic?.pattern);
+  return !hasTopic && (hasBookScope || OVERVIEW_INTENT_PATTERN.test(text));
 }
 
 function containsTitle(question: string, title: string): boolean {
@@ -137,25 +167,28 @@ function containsTitle(question: string, title: string): boolean {
 }
 
 /**
- * Finds the books that `question` names by title, or by a capitalized surname or title word.
+ * Finds the books that `question` names by title, by a capitalized surname, or by a title word
+ * that is a proper noun.
  * `remainingTerms` are the topic terms that are no part of those names. `matchingBookIds` are the
- * books, named or not, whose title and authors contain every topic term.
+ * books, named or not, whose title and authors contain at least half of the topic terms.
  */
 export function findNamedBooks(
   { text, topicTerms }: ParsedQuestion,
   candidates: Pick<BookRecord, 'id' | 'title' | 'authors'>[],
 ) {
-  const capitalizedWords = text.match(/\p{Lu}\p{Ll}[\p{L}\p{M}'’]*/gu) ?? [];
-  const capitalizedTerms = filterMatchingTerms(topicTerms, capitalizedWords.join(' '));
+  const capitalizedTerms = filterCapitalizedTerms(topicTerms, text);
+  const properNouns = filterProperNouns(topicTerms, text);
   const books = candidates.map(({ id, title, authors }) => {
-    const names = [title, ...authors.map(getSurname)].join(' ');
     const isExact = [splitTitle(title).mainTitle, ...authors].some((name) =>
       containsTitle(text, name),
     );
     return {
       id,
       isExact,
-      isNamed: isExact || filterMatchingTerms(capitalizedTerms, names).length > 0,
+      isNamed:
+        isExact ||
+        filterMatchingTerms(properNouns, title).length > 0 ||
+        filterMatchingTerms(capitalizedTerms, authors.map(getSurname).join(' ')).length > 0,
       terms: filterMatchingTerms(topicTerms, [title, ...authors].join(' ')),
     };
   });
@@ -174,7 +207,7 @@ export function findNamedBooks(
     namedBookIds: books.filter((book) => book.isNamed && isBestMatch(book)).map(({ id }) => id),
     remainingTerms: topicTerms.filter((term) => !bestRanks.has(term)),
     matchingBookIds: books
-      .filter(({ terms }) => terms.length > 0 && terms.length === topicTerms.length)
+      .filter(({ terms }) => terms.length > 0 && 2 * terms.length >= topicTerms.length)
       .map(({ id }) => id),
   };
 }

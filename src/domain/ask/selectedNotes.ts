@@ -76,8 +76,9 @@ export function fitTokenBudget(
 }
 
 /**
- * Picks `count` of `entries`, which are newest first. Books get equal shares, the most recent first,
- * and a book's share is spread evenly over its entries.
+ * Picks `count` of `entries`, which are newest first. Books get equal shares, and a book's share is
+ * spread evenly over its entries. The result alternates between books, so that a prefix of it
+ * covers them equally too.
  */
 export function sampleAcrossBooks<Entry extends { bookId: string }>(
   entries: Entry[],
@@ -93,8 +94,11 @@ export function sampleAcrossBooks<Entry extends { bookId: string }>(
       shares.set(group, share);
       remainingCount -= share;
     });
-  return groups.flatMap((group) => {
+  const samples = groups.map((group) => {
     const share = shares.get(group) ?? 0;
     return group.filter((_, index) => (index * share) % group.length < share);
   });
+  return Array.from({ length: count }, (_, index) =>
+    samples.flatMap((sample) => sample.slice(index, index + 1)),
+  ).flat();
 }

@@ -1,5 +1,6 @@
 import { stemmer } from 'stemmer';
 import { toSearchKey } from '../books/textKeys';
+import { RELATED_WORD_GROUPS } from './relatedWords';
 
 /** Thai, Lao, Myanmar, Khmer, kana, Han and Hangul, in which spaces do not delimit word stems. */
 const UNSEGMENTED_RANGES =
@@ -30,20 +31,23 @@ const STOP_WORDS = createWordSet(`
   che como con del di el en las los mis por sobre una y
   в и как мои на не о об про что я عن على في ما ماذا من هل`);
 
-/** Forms that suffix removal does not relate. The first word of each group stands for the others. */
-const IRREGULAR_FORMS = new Map(
-  `child children,woman women,man men,person people,wife wives,life lives,self selves,wolf wolves,
-   die died dies dying dead death deaths,marry marriage marriages,lie lied lies lying,grief grieve
-   grieving,jealous jealousy,poor poverty,proud pride,angry anger,lose lost loss,choose chose chosen
-   choice choices,fight fought,teach taught,believe belief beliefs,hate hatred,brave bravery,slave
-   slavery,strong strength,run ran,begin began begun,grow grew grown growth,speak spoke spoken,
-   steal stole stolen,forgive forgave forgiven,forget forgot forgotten,betray betrayal,hero heroes,
-   go goes went gone,buy bought,sell sold,win won,fall fell fallen,break broke broken,hide hid hidden`
-    .split(',')
-    .flatMap((group) => {
-      const [base = '', ...forms] = createWordSet(group);
-      return forms.map((form) => [form, base] as const);
-    }),
+/** Applies the Porter stemmer and further suffix rules. British and American spellings agree. */
+function stripEnglishSuffixes(word: string): string {
+  const americanSpelling = word
+    .replace(/^(.{3,}?)our/, '$1or')
+    .replace(/^(.{3,})is(?=e|ing|ation)/, '$1iz')
+    .replace(/([bt])res?$/, '$1er');
+  return stemmer(americanSpelling)
+    .replace(/iz$/, 'is')
+    .replace(/^(.{4,})(?:ship|hood|dom|li)$/, '$1')
+    .replace(/^(.{3,}i)e(?:r|st)$/, '$1');
+}
+
+const BASE_STEMS = new Map(
+  RELATED_WORD_GROUPS.flatMap((group) => {
+    const [baseStem = '', ...stems] = group.map(stripEnglishSuffixes);
+    return stems.map((stem) => [stem, baseStem] as const);
+  }),
 );
 
 const stemCache = new Map<string, string>();
@@ -60,10 +64,8 @@ function computeStem(word: string): string {
   if (GREEK_OR_CYRILLIC_PATTERN.test(word)) {
     return word.replace(CASE_ENDING_PATTERN, '$1').slice(0, 6);
   }
-  return stemmer(IRREGULAR_FORMS.get(word) ?? word.replace(ARABIC_ARTICLE_PATTERN, ''))
-    .replace(/^(.{4,})(?:ship|hood|dom|li)$/, '$1')
-    .replace(/^(.{3,}i)e(?:r|st)$/, '$1')
-    .slice(0, MAX_STEM_LENGTH);
+  const stem = stripEnglishSuffixes(word.replace(ARABIC_ARTICLE_PATTERN, ''));
+  return (BASE_STEMS.get(stem) ?? stem).slice(0, MAX_STEM_LENGTH);
 }
 
 export function toStem(word: string): string {

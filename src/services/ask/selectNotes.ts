@@ -73,6 +73,11 @@ async function selectReferences(
   const bookIds = namedBookIds.length > 0 ? namedBookIds : scope;
   if (isOverview) return selectOverview(executor, question, bookIds);
 
+  const prependToOverview = async (leading: NoteReference[], overviewBookIds?: string[]) => [
+    ...leading,
+    ...(await selectOverview(executor, question, overviewBookIds)),
+  ];
+
   // A name can also be a topic, as "persuasion" is, so notes with every term count in any book.
   const mentions =
     namedBookIds.length > 0
@@ -81,17 +86,20 @@ async function selectReferences(
         )
       : [];
   if (remainingTerms.length === 0) {
-    return [
-      ...mentions.slice(0, MAX_LEADING_COUNT),
-      ...(await selectOverview(executor, question, bookIds)),
-    ];
+    return prependToOverview(mentions.slice(0, MAX_LEADING_COUNT), bookIds);
   }
   const matches = [...mentions, ...(await selectMatches(executor, remainingTerms, bookIds))];
-  if (matches.length > 0) return matches;
-  if (matchingBookIds.length > 0) return selectOverview(executor, question, matchingBookIds);
-  return isOverviewQuestion(question, remainingTerms, namedBookIds.length > 0)
+  if (question.isComparison && namedBookIds.length > 1) {
+    return prependToOverview(matches.slice(0, MAX_SELECTED_COUNT / 2), namedBookIds);
+  }
+  // Notes on "Why We Sleep" concern sleep even if they omit the word.
+  const hasPhraseMatch = remainingTerms.length > 1 && matches[0]?.hasEveryTerm;
+  if (namedBookIds.length === 0 && matchingBookIds.length > 0 && !hasPhraseMatch) {
+    return prependToOverview(matches, matchingBookIds);
+  }
+  return matches.length === 0 && isOverviewQuestion(question, remainingTerms, bookIds !== undefined)
     ? selectOverview(executor, question, bookIds)
-    : [];
+    : matches;
 }
 
 /** Returns the notes that are relevant to a question, most relevant first; none if no note is. */

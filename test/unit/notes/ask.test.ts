@@ -126,6 +126,64 @@ describe('note selection', () => {
     ]);
   });
 
+  describe('everyday phrasing', () => {
+    let select;
+    beforeAll(async () => {
+      ({ select } = await createAskApp([
+        [
+          'Why We Sleep',
+          'Matthew Walker',
+          { slept: 'I slept badly, and I know why.', coffee: 'No coffee.' },
+        ],
+        [
+          'Educated',
+          'Tara Westover',
+          { cried: 'I cried in chapter 3.', losses: 'Losses cloud decisions.' },
+        ],
+        ['Good Omens', 'Terry Pratchett', { colour: 'A good use of colour.' }],
+        [
+          'The Help',
+          'Kathryn Stockett',
+          { hope: 'Hope takes time.', apology: 'Nobody apologises.' },
+        ],
+      ]));
+    });
+
+    test.each(
+      [
+        ['Which book made me cry?', ['cried']],
+        ['How do people decide?', ['losses']],
+        ['What did Westover say about loss aversion?', ['losses']],
+        ['Did I mention color or apologizing?', ['apology', 'colour']],
+        ['What happened in part three?', ['cried']],
+        ['How can I sleep better?', ['coffee', 'slept']],
+        ['What did I note about education?', ['cried', 'losses']],
+        ['What did I note about time?', ['hope']],
+        ['Omens of hope?', ['colour', 'hope']],
+        ['Help me remember the coffee rule', ['coffee']],
+        ['Compare hope in The Help and Good Omens', ['apology', 'colour', 'hope']],
+        ['Is there a good recipe for bread?', []],
+        ['What do I know about black holes?', []],
+        ['summarise dune', []],
+        ['Summarise my Dune notes', []],
+        ['Was it convincing?', ['coffee', 'slept'], 'Why We Sleep'],
+        ['Who is Shawn?', [], 'Why We Sleep'],
+        ['quasars', [], 'Why We Sleep'],
+      ].map(([question, expectedIds, bookId]) => ({ question, expectedIds, bookId })),
+    )('$question', async ({ expectedIds, ...request }) => {
+      expect(listIds(await select(request)).sort()).toEqual(expectedIds);
+    });
+  });
+
+  test('a comparison covers both books when one has all the matches', async () => {
+    const { select } = await createAskApp([
+      ['Emma', 'Jane Austen', createNotes('emma', 20, 'Money')],
+      ['Walden', 'Henry David Thoreau', createNotes('walden', 20, 'Beans')],
+    ]);
+    const notes = await select({ question: 'Compare money in Emma and Walden' });
+    expect(new Set(notes.map(({ bookId }) => bookId))).toEqual(new Set(['Emma', 'Walden']));
+  });
+
   test('any text is a valid question', () =>
     fc.assert(
       fc.asyncProperty(fc.string({ unit: 'grapheme', maxLength: 60 }), async (text) => {
