@@ -54,7 +54,7 @@ export function ChartSlider({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={label}
         aria-valuemin={1}

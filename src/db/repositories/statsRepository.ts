@@ -76,13 +76,22 @@ export async function countRatings(executor: Executor, year: number): Promise<nu
   );
 }
 
-/** Lists the `limit` tags with the most finished reads in `year` or, without it, of all time. */
-export function listTagTotals(executor: Executor, year: number | undefined, limit: number) {
+/** Lists the `limit` tags with the most finished reads that match the filter. */
+export function listTagTotals(
+  executor: Executor,
+  { year, tag }: FinishedReadFilter,
+  limit: number,
+) {
   const readCount = sql<number>`sum(${tagTotals.readCount})`;
   return executor
     .select({ name: sql<string>`min(${tagTotals.name})`, readCount })
     .from(tagTotals)
-    .where(year === undefined ? undefined : eq(tagTotals.year, year))
+    .where(
+      and(
+        year === undefined ? undefined : eq(tagTotals.year, year),
+        tag === undefined ? undefined : eq(tagTotals.tagKey, toTagKey(tag)),
+      ),
+    )
     .groupBy(tagTotals.tagKey)
     .orderBy(desc(readCount), tagTotals.tagKey)
     .limit(limit)
@@ -91,18 +100,19 @@ export function listTagTotals(executor: Executor, year: number | undefined, limi
 
 function buildFinishedCondition({ year, tag }: FinishedReadFilter) {
   return and(
-    year === undefined ? eq(reads.status, 'finished') : isFinishedInYear(year),
+    // A literal, so that the partial index `reads_finished` applies.
+    sql`reads.status = 'finished'`,
+    year === undefined ? undefined : isFinishedInYear(year),
     tag === undefined
       ? undefined
-      : sql`reads.book_id in (select book_id from book_tags where tag_key = ${toTagKey(tag)})`,
+      : sql`exists (select 1 from book_tags where tag_key = ${toTagKey(tag)} and book_id = reads.book_id)`,
   );
 }
 
-export async function countFinishedReads(executor: Executor, filter: FinishedReadFilter) {
-  const [row] = await executor
-    .select({ readCount: count() })
-    .from(reads)
-    .where(buildFinishedCondition(filter));
+export async function countFinishedReads(executor: Executor, { year, tag }: FinishedReadFilter) {
+  const [row] = await (tag === undefined
+    ? executor.select({ readCount: count() }).from(reads).where(buildFinishedCondition({ year }))
+    : listTagTotals(executor, { year, tag }, 1));
   return row?.readCount ?? 0;
 }
 

@@ -56,7 +56,7 @@ export function createStatsService({
       }),
 
     listTagTotals: (year: number | undefined, limit: number) =>
-      database.read((executor) => listTagTotals(executor, year, limit)),
+      database.read((executor) => listTagTotals(executor, { year }, limit)),
 
     countFinishedReads: (filter: FinishedReadFilter) =>
       database.read((executor) => countFinishedReads(executor, filter)),

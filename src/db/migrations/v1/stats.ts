@@ -139,6 +139,7 @@ export const statsStatements = [
     BEGIN
       DELETE FROM tag_totals WHERE year = NEW.year AND tag_key = NEW.tag_key AND name = NEW.name;
     END`,
+  `CREATE INDEX reads_finished ON reads (finished_at, book_id) WHERE status = 'finished'`,
   `CREATE INDEX progress_entries_by_position ON progress_entries (read_id, end_position)`,
   ...buildTriggers('sessions', 'state, read_ms, started_on, last_ran_on', buildSessionChanges),
   ...buildTriggers(
