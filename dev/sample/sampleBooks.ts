@@ -1,30 +1,24 @@
-type SampleRow = [
-  title: string,
-  author: string,
-  year: number,
-  pageCount: number,
-  isbn13: string | null,
-];
+type SampleRow = [title: string, author: string, year: number, pageCount: number, isbn13: string];
 
-// The source of the ISBNs is credited in dev/server/catalog/README.md.
+// Every ISBN is in the development catalogue; dev/server/catalog/README.md credits their source.
 const ROWS: SampleRow[] = [
   ['Middlemarch', 'George Eliot', 1872, 880, '9780451529176'],
   ['The Odyssey', 'Homer', -700, 541, '9780143039952'],
   ['Walden', 'Henry David Thoreau', 1854, 352, '9780691096124'],
   ['Jane Eyre', 'Charlotte Brontë', 1847, 532, '9780142437209'],
   ['Dubliners', 'James Joyce', 1914, 207, '9780192839992'],
-  ['Moby-Dick', 'Herman Melville', 1851, 654, null],
+  ['Moby-Dick', 'Herman Melville', 1851, 654, '9780142437247'],
   ['Emma', 'Jane Austen', 1815, 474, '9780141439587'],
   ['Dracula', 'Bram Stoker', 1897, 454, '9780393970128'],
-  ['Mrs Dalloway', 'Virginia Woolf', 1925, 194, null],
+  ['Mrs Dalloway', 'Virginia Woolf', 1925, 194, '9780151009985'],
   ['Frankenstein', 'Mary Shelley', 1818, 288, '9780141439471'],
   ['Little Women', 'Louisa May Alcott', 1868, 449, '9780451529305'],
   ['Anna Karenina', 'Leo Tolstoy', 1878, 864, '9780345803924'],
   ['Persuasion', 'Jane Austen', 1817, 249, '9780192802637'],
   ['Pride and Prejudice', 'Jane Austen', 1813, 480, '9780679783268'],
   ['The Great Gatsby', 'F. Scott Fitzgerald', 1925, 180, '9780743273565'],
-  ['Crime and Punishment', 'Fyodor Dostoevsky', 1866, 671, null],
-  ['A Room of One’s Own', 'Virginia Woolf', 1929, 112, null],
+  ['Crime and Punishment', 'Fyodor Dostoevsky', 1866, 671, '9780143058144'],
+  ['A Room of One’s Own', 'Virginia Woolf', 1929, 112, '9780141183534'],
   ['Wuthering Heights', 'Emily Brontë', 1847, 416, '9780393978896'],
   ['The Picture of Dorian Gray', 'Oscar Wilde', 1890, 254, '9780375751516'],
   ['Great Expectations', 'Charles Dickens', 1861, 544, '9780192833594'],
@@ -35,7 +29,7 @@ const ROWS: SampleRow[] = [
   ['Don Quixote', 'Miguel de Cervantes', 1605, 1023, '9780142437230'],
   ['Passing', 'Nella Larsen', 1929, 160, '9780142437278'],
   ['Villette', 'Charlotte Brontë', 1853, 611, '9780375758508'],
-  ['Kokoro', 'Natsume Sōseki', 1914, 248, null],
+  ['1984', 'George Orwell', 1949, 328, '9780451524935'],
   ['Howards End', 'E. M. Forster', 1910, 368, '9780486424545'],
   ['Siddhartha', 'Hermann Hesse', 1922, 152, '9780553208849'],
   ['Germinal', 'Émile Zola', 1885, 592, '9780140447422'],

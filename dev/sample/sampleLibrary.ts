@@ -8,14 +8,21 @@ import { SAMPLE_BOOKS } from './sampleBooks';
 const READING_COUNT = 3;
 const FINISHED_COUNT = 21;
 const RATINGS = [10, 8, 7, 9, 8, 9, 6, 8, 10, 9, 5];
-const TAG_SETS = [
-  ['classics', 'book club'],
-  ['translated'],
-  ['essays'],
-  ['classics'],
-  ['classics'],
-  [],
-];
+const LAST_CLASSIC_YEAR = 1880;
+const TITLES_BY_TAG = {
+  'book club': [
+    'Middlemarch',
+    'Emma',
+    'Mrs Dalloway',
+    'Little Women',
+    'The Great Gatsby',
+    'Dubliners',
+    'Passing',
+  ],
+  gothic: ['Jane Eyre', 'Dracula', 'Frankenstein', 'Wuthering Heights', 'Villette'],
+  translated: ['The Odyssey', 'Anna Karenina', 'Crime and Punishment', 'Madame Bovary', 'Germinal'],
+  essays: ['Walden', 'A Room of One’s Own', 'Meditations'],
+};
 
 const QUOTES: Record<string, [text: string, page: number][]> = {
   Middlemarch: [
@@ -50,6 +57,13 @@ const NOTES: Record<string, string[]> = {
     'The mowing chapters are the happiest pages in the book. Work as a kind of rest.',
   ],
 };
+
+function listTags({ title, year }: { title: string; year: number }): string[] {
+  const tags = Object.entries(TITLES_BY_TAG).flatMap(([tag, titles]) =>
+    titles.includes(title) ? tag : [],
+  );
+  return year <= LAST_CLASSIC_YEAR ? ['classics', ...tags] : tags;
+}
 
 /** Builds a library whose history ends the day before `now`, leaving out `excludedTitles`. */
 export function buildSampleLibrary(now: number, excludedTitles: unknown[] = []): LibraryRecords {
@@ -91,7 +105,9 @@ export function buildSampleLibrary(now: number, excludedTitles: unknown[] = []):
     const book = builder.addBook({
       ...sample,
       shelf,
-      tags: TAG_SETS[index % TAG_SETS.length] ?? [],
+      tags: listTags(sample),
+      // The app then downloads the cover from the catalogue, as it does after an import.
+      isLookupPending: true,
       lastActivityAt: now - daysAgo * DAY_MS,
       ...(index === 0 && { spineColor: '#2e6b5b' }),
       ...(isAudioReread && { format: 'audio', audioMinutes: 1150 }),

@@ -50,7 +50,8 @@ export function formatReadTotals(read: ReadSummary): string {
   const time = readMs >= MINUTE_MS && formatMinutes(readMs / MINUTE_MS);
   return joinDetails(
     t(`common.formats.${read.format}`),
-    formatEditionLength(read),
+    // Two durations in a row would be ambiguous.
+    !(time && read.format === 'audio') && formatEditionLength(read),
     count === 0 && time && t('reads.timeListened', { time }),
     count > 0 &&
       (time ? t('reads.timeInSessions', { time, count }) : t('reads.counts.sessions', { count })),

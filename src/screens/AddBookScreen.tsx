@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CatalogSearch } from '@/components/addBook/CatalogSearch';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { listKeyboardProps } from '@/components/ui/listKeyboardProps';
 import { PushButton } from '@/components/ui/PushButton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchInput } from '@/components/ui/SearchInput';
@@ -43,8 +44,7 @@ export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>) {
       </View>
       <ScrollView
         ref={scrollRef}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        {...listKeyboardProps}
         contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}
       >
         <ButtonRow>

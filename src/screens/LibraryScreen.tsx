@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { CurrentBookCard } from '@/components/library/CurrentBookCard';
 import { EmptyLibrary } from '@/components/library/EmptyLibrary';
 import { ShelfSection } from '@/components/library/ShelfSection';
@@ -16,11 +17,21 @@ import { SHELVES } from '@/domain/books/book';
 import { useLibraryOverviewQuery, useShelfQueries } from '@/hooks/queries/libraryQueries';
 import { GUTTER } from '@/theme/metrics';
 
+/** From this width, the title and four buttons fit in the header. */
+const MIN_WIDE_HEADER_WIDTH = 360;
+
 export function LibraryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useLibraryOverviewQuery();
   const shelfQueries = useShelfQueries();
+  const isHeaderWide = useSafeAreaFrame().width >= MIN_WIDE_HEADER_WIDTH;
+  const hasBooks = SHELVES.some((shelf) => query.data?.shelfCounts[shelf]);
+  const notesLink = {
+    icon: 'document-text-outline',
+    label: t('library.notes'),
+    onPress: () => navigation.navigate('Notes', {}),
+  } as const;
   return (
     <ShelfBackgroundTheme>
       <Screen
@@ -30,6 +41,7 @@ export function LibraryScreen() {
         contentStyle={styles.content}
         actions={
           <>
+            {hasBooks && isHeaderWide && <RoundButton {...notesLink} />}
             <RoundButton
               icon="search"
               label={t('library.search')}
@@ -58,13 +70,20 @@ export function LibraryScreen() {
           ))}
         >
           {({ shelfCounts, currentBook }) =>
-            SHELVES.every((shelf) => shelfCounts[shelf] === 0) ? (
+            !hasBooks ? (
               <EmptyLibrary />
             ) : (
               <>
                 {currentBook && (
                   <View style={styles.gutters}>
                     <CurrentBookCard book={currentBook} />
+                  </View>
+                )}
+                {!isHeaderWide && (
+                  <View style={[styles.gutters, styles.notes]}>
+                    <RowGroup>
+                      <Row {...notesLink} />
+                    </RowGroup>
                   </View>
                 )}
                 {SHELVES.map((shelf) => (
@@ -75,17 +94,6 @@ export function LibraryScreen() {
                     query={shelfQueries[shelf]}
                   />
                 ))}
-                <View style={[styles.gutters, styles.notes]}>
-                  <RowGroup>
-                    <Row
-                      icon="document-text-outline"
-                      label={t('library.notes')}
-                      aria-label={t('library.notes')}
-                      description={t('library.notesDescription')}
-                      onPress={() => navigation.navigate('Notes', {})}
-                    />
-                  </RowGroup>
-                </View>
               </>
             )
           }
@@ -98,5 +106,5 @@ export function LibraryScreen() {
 const styles = StyleSheet.create({
   content: { gap: 2, paddingHorizontal: 0 },
   gutters: { paddingHorizontal: GUTTER },
-  notes: { marginTop: 18 },
+  notes: { marginTop: 6 },
 });

@@ -35,7 +35,7 @@ function BookMenuSheet({ bookId, title, onAbandon, onDelete }: BookMenuSheetProp
       onPress: () => undoAction(undoToken).catch(showErrorToast),
     },
     {
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       label: t('reads.book.edit'),
       onPress: () => navigation.navigate('EditBook', { bookId }),
     },

@@ -1,6 +1,6 @@
 import { FormProvider, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FormField } from '../ui/FormField';
 import { TextButton } from '../ui/TextButton';
 import { LengthFields } from './LengthFields';
@@ -56,7 +56,8 @@ export function BookFormFields({ form }: { form: ReturnType<typeof useBookForm> 
           control={control}
           name="year"
           label={t('library.form.year')}
-          keyboardType="numbers-and-punctuation"
+          // The numeric keypad of iOS has no minus sign.
+          keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
           containerStyle={styles.year}
         />
       </View>

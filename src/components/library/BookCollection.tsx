@@ -49,7 +49,12 @@ export function SpineGrid({ books, ...props }: CollectionProps) {
         <View style={styles.spineRow}>
           <View style={[styles.gutters, styles.spines]}>
             {row.map((book, index) => (
-              <SpineButton key={index} book={book} />
+              <SpineButton
+                key={index}
+                book={book}
+                isFirst={index === 0}
+                isLast={index === row.length - 1}
+              />
             ))}
           </View>
           <ShelfBoard />

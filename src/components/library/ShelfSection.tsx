@@ -20,7 +20,6 @@ import { SpineOutline } from './SpineOutline';
 
 const getBookId = (book: Book) => book.id;
 const getItemWidth = (book: Book) => getSpineWidth(book) + SPINE_GAP;
-const renderSpine = ({ item }: { item: Book }) => <SpineButton book={item} />;
 
 function SpineStrip({ query }: { query: BookListQuery }) {
   return (
@@ -35,7 +34,9 @@ function SpineStrip({ query }: { query: BookListQuery }) {
             extraData={books}
             keyExtractor={getBookId}
             getFixedItemSize={getItemWidth}
-            renderItem={renderSpine}
+            renderItem={({ item, index }) => (
+              <SpineButton book={item} isFirst={index === 0} isLast={index === books.length - 1} />
+            )}
             onEndReached={query.loadNextPage}
             onEndReachedThreshold={1.5}
             showsHorizontalScrollIndicator={false}

@@ -78,7 +78,8 @@ export function RatingInput({ rating, starSize, onChange, onDrag }: RatingInputP
     <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // `role="slider"` does not set the trait that lets VoiceOver adjust the value.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={t('common.rating')}
         aria-valuemin={0}

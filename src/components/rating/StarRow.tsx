@@ -6,6 +6,7 @@ import { type Rating, toStars } from '@/domain/rating';
 
 const STAR_INDEXES = [0, 1, 2, 3, 4];
 const CELL_SIZE = 24;
+const STROKE_WIDTH = 1.4;
 const LEFT_HALF_PATH = 'M12 2.6 9.3 9.1 2.4 9.6 7.7 14.2 6 21 12 17.3';
 const STAR_PATH = `${LEFT_HALF_PATH} 18 21 16.3 14.2 21.6 9.6 14.7 9.1Z`;
 
@@ -18,6 +19,8 @@ interface StarRowProps {
 /** Five stars with no accessible name. */
 export function StarShapes({ rating, starSize = 18 }: StarRowProps) {
   const { colors } = useAppTheme();
+  // The outline of an empty star stays thin at any size.
+  const emptyStrokeWidth = STROKE_WIDTH * Math.min(1, CELL_SIZE / starSize);
   return (
     <Svg
       aria-hidden
@@ -35,7 +38,7 @@ export function StarShapes({ rating, starSize = 18 }: StarRowProps) {
               fill={halfCount >= 2 ? colors.star : 'none'}
               stroke={halfCount >= 1 ? colors.star : colors.mutedText}
               strokeOpacity={halfCount >= 1 ? 1 : 0.75}
-              strokeWidth={1.4}
+              strokeWidth={halfCount >= 1 ? STROKE_WIDTH : emptyStrokeWidth}
               strokeLinejoin="round"
             />
           </G>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useServices } from '@/contexts/services';
-import { getShelfAfterDeletion } from '@/domain/reads/readEdits';
+import { getShelfChangeWithout } from '@/domain/reads/readEdits';
 import { findLatestRead, type ReadHistory, type ReadSummary } from '@/domain/reads/readHistory';
 import { useAction } from '@/hooks/useAction';
 import { formatRecordCounts } from '@/i18n/readLabels';
@@ -18,7 +18,7 @@ function describeDeletion(history: ReadHistory, read: ReadSummary): string {
   const message = contents
     ? t('reads.read.deleteMessageWithContents', { contents })
     : t('reads.read.deleteMessage');
-  const shelf = getShelfAfterDeletion(history, read);
+  const { shelf } = getShelfChangeWithout(history, read);
   return shelf
     ? `${message} ${t('reads.read.deleteMovesBook', { shelf: t(`common.shelves.${shelf}`) })}`
     : message;

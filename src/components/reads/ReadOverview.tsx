@@ -49,7 +49,11 @@ export function ReadOverview({ book, read }: { book: Book; read: ReadSummary }) 
           <AppText variant="caption" color="mutedText">
             {joinDetails(t(`common.formats.${read.format}`), formatEditionLength(read))}
           </AppText>
-          {read.rating !== null && <StarRow rating={read.rating} starSize={22} />}
+          {read.rating !== null && (
+            <View style={styles.rating}>
+              <StarRow rating={read.rating} starSize={22} />
+            </View>
+          )}
         </View>
       </Card>
       {dayCount + readMs + sessionCount > 0 && (
@@ -80,6 +84,7 @@ export function ReadOverview({ book, read }: { book: Book; read: ReadSummary }) 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1, gap: 2 },
+  rating: { marginTop: 4 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: { flexGrow: 1, minWidth: '25%', padding: 12 },
   tileValue: { marginTop: 6 },

@@ -1,12 +1,9 @@
 import type { BookRecord } from './book';
-import { splitTitle, toMatchKey } from './titleParts';
-
-const VOLUME_PATTERN = /(?:#\s*|\bbook\s+)(\d+(?:[.-]\d+)?)/i;
+import { getVolume, splitTitle, toMatchKey } from './titleParts';
 
 export type BookIdentity = Pick<BookRecord, 'title' | 'authors' | 'isbn13'>;
 
-const getVolume = ({ title }: BookIdentity) =>
-  VOLUME_PATTERN.exec(splitTitle(title).series ?? '')?.[1];
+const getBookVolume = ({ title }: BookIdentity) => getVolume(splitTitle(title).series ?? '');
 
 /**
  * Finds `book` among `candidates` by ISBN, then by title and first author. Different volumes of a
@@ -20,8 +17,10 @@ export function findOwnedBook<Owned extends BookIdentity>(
   if (isbnMatch) return isbnMatch;
   const matchKey = toMatchKey(book);
   const titleMatches = candidates.filter((candidate) => toMatchKey(candidate) === matchKey);
-  const volumeMatch = titleMatches.find((candidate) => getVolume(candidate) === getVolume(book));
+  const volumeMatch = titleMatches.find(
+    (candidate) => getBookVolume(candidate) === getBookVolume(book),
+  );
   if (volumeMatch) return volumeMatch;
-  const volumes = new Set([book, ...titleMatches].flatMap((match) => getVolume(match) ?? []));
+  const volumes = new Set([book, ...titleMatches].flatMap((match) => getBookVolume(match) ?? []));
   return volumes.size > 1 ? null : (titleMatches[0] ?? null);
 }

@@ -28,9 +28,14 @@ export interface ReadDetails extends Edition, Pick<Read, 'status' | 'startedAt' 
 
 type BookEdition = Pick<BookRecord, 'format' | 'pageCount' | 'audioMinutes'>;
 
-/** Returns the book fields that follow its active read. */
+/** Returns the book fields that hold a read's `format` and `length`. */
 export function toBookEdition({ format, length }: Edition): Partial<BookEdition> {
   return format === 'audio' ? { format, audioMinutes: length } : { format, pageCount: length };
+}
+
+/** Like `toBookEdition`, but an unknown `length` leaves the book's length as it is. */
+export function toKnownBookEdition({ format, length }: Edition): Partial<BookEdition> {
+  return length === null ? { format } : toBookEdition({ format, length });
 }
 
 /** @throws AppError `readNotFound` */
@@ -63,7 +68,10 @@ function toReadFields({ status, startedAt, endedAt, rating, format, length }: Re
 }
 
 /** Returns the shelf change that follows when `read` is deleted or stops being finished. */
-function getShelfWithout({ book, reads }: ReadHistory, read: Read): HistoryChange['book'] {
+export function getShelfChangeWithout(
+  { book, reads }: ReadHistory,
+  read: Read,
+): HistoryChange['book'] {
   const hasFinishedRead = reads.some(({ id, status }) => id !== read.id && status === 'finished');
   if (read.status === 'active') return { shelf: hasFinishedRead ? 'finished' : 'toRead' };
   return book.shelf === 'finished' && !hasFinishedRead ? { shelf: 'toRead' } : {};
@@ -92,34 +100,55 @@ export function planReadEdit(
     throw new AppError('shelfMoveUnavailable', { readId, status });
   }
   const read = validateRead(toRead(storedRead, toReadFields(details)), today, storedRead);
-  if (status === 'abandoned') return { book: getShelfWithout(history, read), savedReads: [read] };
+  if (status === 'active') return { book: toBookEdition(read), savedReads: [read] };
+  const isLatestFormatChanged =
+    storedRead === history.reads.at(-1) && read.format !== storedRead.format;
   return {
-    book: status === 'active' ? toBookEdition(read) : {},
-    savedReads: [{ ...read, sortDate: null }],
+    book: {
+      ...(isLatestFormatChanged && toKnownBookEdition(read)),
+      ...(status === 'abandoned' && getShelfChangeWithout(history, read)),
+    },
+    savedReads: [status === 'finished' ? { ...read, sortDate: null } : read],
   };
 }
 
+/** A book that has the format of its deleted latest read returns to that of the read before it. */
 export function planReadDeletion(history: ReadHistory, readId: string): HistoryChange {
   const read = getReadSummary(history, readId);
   assertNoActiveSession([read]);
-  return { book: getShelfWithout(history, read), deletedReadIds: [readId] };
-}
-
-/** Returns the shelf to which deleting `read` moves its book, if it moves. */
-export function getShelfAfterDeletion(history: ReadHistory, read: Read) {
-  return getShelfWithout(history, read).shelf;
+  const { format, length } = history.reads.at(-2) ?? read;
+  const isFormatRestored =
+    read === history.reads.at(-1) && read.format === history.book.format && read.format !== format;
+  // A read in the other unit has not overwritten the book's length.
+  const edition = { format, length: hasSameUnit(format, read.format) ? length : null };
+  return {
+    book: {
+      ...getShelfChangeWithout(history, read),
+      ...(isFormatRestored && toKnownBookEdition(edition)),
+    },
+    deletedReadIds: [readId],
+  };
 }
 
 /**
- * Rates the latest read, or the book when it has none. Clearing while no read is rated clears the
- * book's own rating, which is then the one shown.
+ * Returns the change that clears the book's own rating when `rating` leaves every read unrated,
+ * since it would otherwise be shown instead of the cleared one.
  */
-export function planRating({ reads }: ReadHistory, rating: Rating | null): HistoryChange {
+export function getOwnRatingChange(
+  { reads }: ReadHistory,
+  { id, rating }: Pick<Read, 'id' | 'rating'>,
+): HistoryChange['book'] {
+  const hasOtherRating = reads.some((read) => read.id !== id && read.rating !== null);
+  return rating === null && !hasOtherRating ? { rating } : {};
+}
+
+/** Rates the latest read, or the book when it has none. */
+export function planRating(history: ReadHistory, rating: Rating | null): HistoryChange {
   validateRating(rating);
-  const latestRead = reads.at(-1);
-  return !latestRead || (rating === null && reads.every((read) => read.rating === null))
-    ? { book: { rating } }
-    : { book: {}, savedReads: [toRead(latestRead, { rating })] };
+  const latestRead = history.reads.at(-1);
+  if (!latestRead) return { book: { rating } };
+  const read = toRead(latestRead, { rating });
+  return { book: getOwnRatingChange(history, read), savedReads: [read] };
 }
 
 /**

@@ -3,7 +3,13 @@ import { getBookLength, type Shelf } from '../books/book';
 import type { LocalDate } from '../localDate';
 import type { FinishDetails, NewReadContext } from './createInitialRead';
 import type { Read } from './read';
-import { createNextRead, toBookEdition } from './readEdits';
+import {
+  createNextRead,
+  getOwnRatingChange,
+  planReadDeletion,
+  toBookEdition,
+  toKnownBookEdition,
+} from './readEdits';
 import {
   findLatestRead,
   getNextSequence,
@@ -37,6 +43,10 @@ const TARGET_SHELVES: Record<ShelfMove['type'], Shelf> = {
   abandon: 'toRead',
 };
 
+function isEmptyRead({ activity, rating, startPosition }: ReadSummary): boolean {
+  return activity.sessionCount + activity.entryCount + startPosition === 0 && rating === null;
+}
+
 function startRead(history: ReadHistory, context: NewReadContext, edition?: Edition) {
   const format = edition?.format ?? history.book.format;
   const read = createNextRead(history, context, {
@@ -55,7 +65,7 @@ function resumeRead({ book }: ReadHistory, storedRead: ReadSummary): HistoryChan
   const length =
     bookLength !== null && bookLength >= activity.position ? bookLength : storedRead.length;
   const read = toRead(storedRead, { status: 'active', abandonedAt: null, sortDate: null, length });
-  return { book: length === null ? { format } : toBookEdition(read), savedReads: [read] };
+  return { book: toKnownBookEdition(read), savedReads: [read] };
 }
 
 /** The new `sequence` puts the read after every other read that ended on the same date. */
@@ -64,10 +74,27 @@ function closeRead(
   storedRead: ReadSummary,
   today: LocalDate,
   changes: Partial<Read>,
-): HistoryChange {
+): Read {
   const sequence = getNextSequence(history);
   const read = toRead(storedRead, { abandonedAt: null, sortDate: null, sequence, ...changes });
-  return { book: {}, savedReads: [validateRead(read, today, storedRead)] };
+  return validateRead(read, today, storedRead);
+}
+
+/** Returns undefined if `readId` names no read that can be finished. */
+function finishRead(
+  history: ReadHistory,
+  { finishedAt, rating, readId }: FinishDetails & { readId?: string },
+  context: NewReadContext,
+): Read | undefined {
+  const fields = { status: 'finished', finishedAt, readEarlier: !finishedAt, rating } as const;
+  const storedRead =
+    findLatestRead(history, 'active') ??
+    history.reads.find(({ id, status }) => id === readId && status === 'abandoned');
+  if (readId !== undefined && readId !== storedRead?.id) return undefined;
+  if (storedRead) return closeRead(history, storedRead, context.today, fields);
+  const { format } = history.book;
+  const length = getBookLength(history.book, format);
+  return createNextRead(history, context, { ...fields, format, length });
 }
 
 /** Returns undefined if `move` does not apply to `history`. */
@@ -86,31 +113,20 @@ function planReadChanges(
       return abandonedRead && resumeRead(history, abandonedRead);
     }
     case 'finish': {
-      const { finishedAt, rating, readId = activeRead?.id } = move;
-      const fields = { status: 'finished', finishedAt, readEarlier: !finishedAt, rating } as const;
-      if (readId === undefined) {
-        const { format } = history.book;
-        const edition = { format, length: getBookLength(history.book, format) };
-        return {
-          book: {},
-          savedReads: [createNextRead(history, context, { ...fields, ...edition })],
-        };
-      }
-      const read =
-        activeRead ??
-        history.reads.find(({ id, status }) => id === readId && status === 'abandoned');
-      return read?.id === readId ? closeRead(history, read, today, fields) : undefined;
+      const read = finishRead(history, move, context);
+      return read && { book: getOwnRatingChange(history, read), savedReads: [read] };
     }
     case 'returnToFinished':
       return !activeRead && history.book.finishedReadCount > 0 ? { book: {} } : undefined;
     case 'postpone':
     case 'abandon': {
       if (!activeRead) return move.type === 'postpone' ? { book: {} } : undefined;
-      const { sessionCount, entryCount } = activeRead.activity;
-      const isEmpty = sessionCount === 0 && entryCount === 0 && activeRead.rating === null;
-      if (isEmpty && move.type === 'postpone') return { book: {}, deletedReadIds: [activeRead.id] };
+      if (move.type === 'postpone' && isEmptyRead(activeRead)) {
+        return planReadDeletion(history, activeRead.id);
+      }
       const abandonedAt = getMaxEndDate(activeRead.startedAt, today);
-      return closeRead(history, activeRead, today, { status: 'abandoned', abandonedAt });
+      const read = closeRead(history, activeRead, today, { status: 'abandoned', abandonedAt });
+      return { book: {}, savedReads: [read] };
     }
   }
 }

@@ -7,7 +7,6 @@ export const library = {
   addFirstBook: 'Add your first book',
   importLink: 'Import from Goodreads or StoryGraph',
   notes: 'Notes & quotes',
-  notesDescription: 'Everything you’ve kept, from every book',
   seeAllOnShelf: 'See all: {{shelf}}',
   bookLabel: '{{title}} by {{author}}',
   yearBce: '{{year}} BC',

@@ -101,6 +101,33 @@ describe('shelf moves', () => {
     expect((await app.getHistory()).reads).toMatchObject([{ abandonedAt: TODAY, rating: 3 }]);
   });
 
+  test('To read keeps a read that has only a starting position', async () => {
+    const app = await seedBook('reading', ({ addRead }) =>
+      addRead({ status: 'active', startPosition: 200 }),
+    );
+    await app.moveBook('postpone');
+    await app.moveBook('resume');
+    expect((await app.getHistory()).reads).toMatchObject([{ activity: { position: 200 } }]);
+  });
+
+  test.each(['ebook', 'audio'])(
+    'a removed %s reread restores the book’s edition',
+    async (format) => {
+      const app = await seedBook('finished', ({ addRead }) => addRead({ status: 'finished' }));
+      const startReread = () => app.moveBook('start', { edition: { format, length: 610 } });
+      const expectedEdition = { format: 'print', pageCount: 300 };
+      await startReread();
+      await app.reads.deleteRead((await app.getHistory()).reads[1].id);
+      expect((await app.getHistory()).book).toMatchObject({
+        shelf: 'finished',
+        ...expectedEdition,
+      });
+      await startReread();
+      await app.moveBook('postpone');
+      expect((await app.getHistory()).book).toMatchObject({ shelf: 'toRead', ...expectedEdition });
+    },
+  );
+
   test('an abandoned read keeps its log, and can be resumed, replaced or finished', async () => {
     const app = await seedBook('reading', addLoggedRead);
     const activity = { position: 120, sessionCount: 1 };
@@ -176,12 +203,19 @@ describe('ratings', () => {
     expect(await rateBook(4)).toEqual([4, 4, []]);
     await app.moveBook('start');
     expect(await rateBook(6)).toEqual([6, 4, [6]]);
-    expect(await rateBook(null)).toEqual([4, 4, [null]]);
     expect(await rateBook(null)).toEqual([null, null, [null]]);
     await app.moveBook('finish', { finishedAt: TODAY, rating: 9 });
     await app.moveBook('start');
     expect(await rateBook(1)).toEqual([1, null, [9, 1]]);
     expect(await rateBook(null)).toEqual([9, null, [9, null]]);
+  });
+
+  test('a rating cleared while finishing stays cleared, until the finish is undone', async () => {
+    const app = await seedBook('toRead', undefined, { rating: 8 });
+    const token = await app.moveBook('finish', { finishedAt: TODAY, rating: null });
+    expect((await app.getHistory()).book.displayRating).toBeNull();
+    await app.reads.undoAction(token);
+    expect((await app.getHistory()).book.displayRating).toBe(8);
   });
 
   test('neither the service nor the database stores a value outside the ten steps', async () => {
@@ -225,6 +259,20 @@ describe('editing a book', () => {
     await app.editBook({ pageCount: 320 });
     const { reads } = await app.getHistory();
     expect(reads.map((read) => read.length)).toEqual([280, 320, null, null, null, 320]);
+  });
+
+  test('the book takes a corrected format of its latest read, and of no other', async () => {
+    const app = await seedBook('finished', ({ addRead }) => {
+      addRead({ status: 'finished' });
+      addRead({ status: 'finished', finishedAt: TODAY });
+    });
+    await app.editRead(1, { format: 'audio', length: 610 });
+    await app.editRead(0, { format: 'ebook', length: 410 });
+    expect((await app.getHistory()).book).toMatchObject({
+      format: 'audio',
+      audioMinutes: 610,
+      pageCount: 300,
+    });
   });
 
   test('logged progress stays within the length and in its unit', async () => {
