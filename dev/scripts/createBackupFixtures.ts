@@ -26,8 +26,8 @@ async function createFixtures(): Promise<void> {
   const files = createFakeFiles();
   for (const [path, bytes] of Object.entries(media)) await files.writeBytes(path, bytes);
   const connection = openNodeConnection();
-  await connection.queryRows('PRAGMA page_size = 512', []);
   const database = await createDatabase(connection);
+  await connection.queryRows('PRAGMA page_size = 512', []);
   await migrateDatabase(database);
   await database.write(async (executor) => {
     await insertLibraryRecords(executor, records);

@@ -1,7 +1,7 @@
 import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import type { Executor } from './database';
+import { type Executor, toStorableValue } from './database';
 
 const BATCH_SIZE = 500;
 
@@ -18,7 +18,9 @@ export async function insertRows<Table extends SQLiteTable>(
     const batch = rows.slice(offset, offset + BATCH_SIZE).map((row: Record<string, unknown>) =>
       columns.map(([key, column]) => {
         const value = row[key] === undefined ? column.default : row[key];
-        return value === undefined || value === null ? null : column.mapToDriverValue(value);
+        return value === undefined || value === null
+          ? null
+          : toStorableValue(column.mapToDriverValue(value));
       }),
     );
     // OFFSET prevents subquery flattening, which would render `value` again for every column.

@@ -1,6 +1,18 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createSerialQueue } from '@/domain/serialQueue';
 
+const PRAGMAS = [
+  // A large commit costs one file write per page. Only a new file, before WAL mode, accepts this.
+  'page_size = 16384',
+  'journal_mode = WAL',
+  'cache_size = -32000',
+  'temp_store = MEMORY',
+  'foreign_keys = ON',
+];
+
+// Not the `u` flag: Babel's rewrite of it also matches the character before a lone low surrogate.
+const NUL_OR_SURROGATE_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
+
 export type SqlValue = string | number | null;
 
 export interface SqlConnection {
@@ -29,6 +41,16 @@ export interface Database {
   subscribe(listener: ChangeListener): () => void;
 }
 
+/**
+ * Replaces NUL and lone surrogates in a string with U+FFFD. Drivers truncate text at a NUL, and
+ * SQLite's JSON functions store a lone surrogate as invalid UTF-8.
+ */
+export function toStorableValue<Value>(value: Value): Value | string {
+  return typeof value === 'string'
+    ? value.replace(NUL_OR_SURROGATE_PATTERN, (match) => (match.length === 2 ? match : '\ufffd'))
+    : value;
+}
+
 export async function createDatabase(connection: SqlConnection): Promise<Database> {
   const enqueue = createSerialQueue();
   const listeners = new Set<ChangeListener>();
@@ -37,7 +59,7 @@ export async function createDatabase(connection: SqlConnection): Promise<Databas
   const executor = drizzle(
     async (sql, params, method) => {
       hasWritten ||= !/^\s*select\b/i.test(sql);
-      const rows = await connection.queryRows(sql, params);
+      const rows = await connection.queryRows(sql, params.map(toStorableValue));
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
     // The proxy driver honours `casing` only in its third argument; the second is a batch callback.
@@ -58,7 +80,7 @@ export async function createDatabase(connection: SqlConnection): Promise<Databas
     }
   }
 
-  await connection.queryRows('PRAGMA foreign_keys = ON', []);
+  for (const pragma of PRAGMAS) await connection.queryRows(`PRAGMA ${pragma}`, []);
   return {
     read: (task) => enqueue(async () => task(executor)),
     write: (task, scope) =>

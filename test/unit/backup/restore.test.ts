@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { updateBook } from '@/db/repositories/bookRepository';
 import { updateEntitlement } from '@/db/repositories/entitlementRepository';
 import { cloudUsageSetting } from '@/domain/ask/cloudUsage';
 import { MINUTE_MS } from '@/domain/localDate';
@@ -43,6 +44,21 @@ describe('export and restore', () => {
       }),
       { seed: 9, numRuns: 30, endOnFailure: true },
     );
+  });
+
+  test('keep the text around a NUL or a lone surrogate', async () => {
+    const library = buildCompleteLibrary('new');
+    library.records.books[0].title = '\0Emma 📚 \ud83d';
+    const source = await createBackupTestApp(library);
+    await source.database.write((executor) =>
+      updateBook(executor, library.records.books[1].id, { title: '\0Walden \udcda' }),
+    );
+    const target = await createBackupTestApp();
+    await target.restoreText(await source.exportText());
+    expect(await target.runSql('select title from books order by rowid')).toEqual([
+      ['\ufffdEmma 📚 \ufffd'],
+      ['\ufffdWalden \ufffd'],
+    ]);
   });
 
   test('accept a byte order mark and CRLF line endings', async () => {
