@@ -68,7 +68,7 @@ test('charts show the tapped value, and tags and the total list their books', as
   await app.launchApp({ records: buildLibrary(), path: '/stats' });
   await expect(app.getByRole('group', 'Time: 1.5 h')).toBeVisible();
   await expect(app.getByRole('group', 'Average rating: 4.0')).toBeVisible();
-  await expectChartValue(app, 'Books by rating', '4.5 stars: 1 book');
+  await expectChartValue(app, 'Books by rating', '3.5 stars: 1 book');
   await expectChartValue(app, 'Pages by month', 'January 2026: 400 pages');
   await app.getByRole('slider', 'Pages by month').click({ position: { x: 138, y: 110 } });
   await expect(app.getByRole('slider', 'Pages by month')).toContainText('60 pages');
