@@ -44,7 +44,15 @@ test('search marks owned books and adds a finished audiobook', async ({ app }) =
   const builder = createLibraryBuilder();
   const emma = builder.addBook({ title: 'Emma (Penguin Classics)', authors: ['Austen, Jane'] });
   await app.launchApp({ records: builder.records, path: '/add' });
-  await searchCatalog(app, 'austen');
+  await searchCatalog(app, 'the');
+  await test.step('scrolling the results leaves the field focused', async () => {
+    await app
+      .getByRole('button', /^Add .* by /)
+      .nth(9)
+      .scrollIntoViewIfNeeded();
+    await app.page.keyboard.press('ControlOrMeta+a');
+    await app.page.keyboard.type('austen');
+  });
 
   await app.pressButton('Add Persuasion by Jane Austen');
   await app.getByRole('radio', 'Finished').click();

@@ -32,6 +32,22 @@ test('acceptance check 1: a fresh install shows the empty Library and its Add bu
   await expect(app.page).toHaveURL(/\/import$/);
 });
 
+test('the sample library gets its covers, and its notes are one tap away', async ({ app }) => {
+  await app.launchApp();
+  await app.pressPanelButton('Load sample library');
+  await expect
+    .poll(() => app.runSql('select count(*) > 0, count(*) - count(cover_path) from books'), {
+      timeout: 60_000,
+    })
+    .toEqual([[1, 0]]);
+
+  await expect(app.getByRole('button', 'Notes & quotes')).toBeInViewport();
+  await app.page.setViewportSize({ width: 320, height: 568 });
+  await expect(app.getByText('Notes & quotes')).toBeInViewport();
+  await app.pressButton('Notes & quotes');
+  await expect(app.getByText(/^It is a narrow mind/)).toBeVisible();
+});
+
 test('a shelf is sorted and filtered, and the whole library is searched', async ({ app }) => {
   const { addBook, addRead, addProgress, records } = createLibraryBuilder();
   const eyre = addBook({
