@@ -31,6 +31,8 @@ interface InspectionOptions extends ParseOptions {
   library?: SeedBook[];
   /** Receives the error that the result reports by code. */
   onError?(error: AppError): void;
+  /** Receives each row that has warnings. The result lists only those about dates. */
+  onWarning?(row: BookRow): void;
 }
 
 const isImported = (id: string) => !id.startsWith(SEED_ID_PREFIX);
@@ -54,14 +56,6 @@ async function listImportedBooks(executor: Executor) {
 
 async function describeCsvImport(executor: Executor, plan: CsvPlan) {
   const { addedRows, mergedRows, duplicateRows, skippedRows, warningRows } = plan;
-  const otherSkippedRows = skippedRows
-    .filter((row) => row.skipReason !== 'missingTitle')
-    .map((row) => ({ row: row.rowNumber, reason: row.skipReason }));
-  const warnings = warningRows.flatMap((row) =>
-    row.warnings
-      .filter((warning) => warning !== 'date')
-      .map((warning) => ({ row: row.rowNumber, warning })),
-  );
   return {
     format: plan.format,
     books: (await listImportedBooks(executor)).map(({ book, ...related }) => ({
@@ -87,14 +81,10 @@ async function describeCsvImport(executor: Executor, plan: CsvPlan) {
       rowCount: addedRows.length + mergedRows.length + duplicateRows.length + skippedRows.length,
       mergedRows: listRowNumbers(mergedRows),
       duplicateRows: listRowNumbers(duplicateRows),
-      missingTitleRows: listRowNumbers(
-        skippedRows.filter((row) => row.skipReason === 'missingTitle'),
-      ),
+      missingTitleRows: listRowNumbers(skippedRows),
       unreadableDateRows: listRowNumbers(
         warningRows.filter((row) => row.warnings.includes('date')),
       ),
-      ...(otherSkippedRows.length > 0 && { otherSkippedRows }),
-      ...(warnings.length > 0 && { warnings }),
     },
   };
 }
@@ -157,7 +147,7 @@ async function describeClippingsImport(
 /** Imports `bytes` with the app's services into an in-memory database and describes what was stored. */
 export async function inspectImport(
   bytes: Uint8Array,
-  { fileName = 'file', library = [], onError, ...options }: InspectionOptions = {},
+  { fileName = 'file', library = [], onError, onWarning, ...options }: InspectionOptions = {},
 ) {
   const connection = openNodeConnection();
   const uri = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>]));
@@ -178,6 +168,7 @@ export async function inspectImport(
     );
     if ('prompt' in file) return { prompt: file.prompt };
     const plan = await imports.commitImport(file, { isLookupAllowed: false });
+    if (plan.format !== 'clippings') plan.warningRows.forEach((row) => onWarning?.(row));
     return await database.read(async (executor) =>
       plan.format === 'clippings'
         ? describeClippingsImport(executor, plan)

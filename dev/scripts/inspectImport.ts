@@ -47,6 +47,8 @@ async function runCommand(): Promise<void> {
     fileName: basename(filePath),
     library: readLibrary(values.library),
     onError: (error) => console.error(getErrorMessage(error)),
+    onWarning: (row) =>
+      console.error(`Warning in row ${row.rowNumber}: ${row.warnings.join(', ')}`),
   });
   console.log(JSON.stringify(result, null, 2));
   if ('prompt' in result)

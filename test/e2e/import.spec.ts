@@ -61,8 +61,8 @@ test('a CSV file imports offline, gains covers on reconnection, adds nothing twi
   await app.pressButton(/^Import a library/);
   await app.setNetwork('offline');
   await pickFixture(app, 'goodreads-spreadsheet.csv');
-  await app.pressButton('Show the row');
-  await expect(app.getByText('Row 5 · A date can’t be read')).toBeVisible();
+  await app.pressButton(/^1 row is worth checking/);
+  await expect(app.getByText('Row 5 · A date can’t be read')).toBeInViewport();
   expect(await countRows(app, 'books')).toBe(0);
   await app.pressButton('Import 8 books');
   await expect(app.getByText('8 books added')).toBeVisible();

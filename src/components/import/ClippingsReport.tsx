@@ -71,6 +71,7 @@ export function ClippingsReport({
           count: quoteCount + noteCount,
         })}
         subtitle={joinDetails(t('imports.formats.clippings'), fileName)}
+        subtitleLineCount={1}
         isDone={isDone}
       />
       <CountTiles

@@ -1,13 +1,14 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
 import { t } from 'i18next';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { BookRow } from '@/domain/import/csv/csvBooks';
 import type { CsvPlan } from '@/domain/import/csv/csvPlan';
 import { joinDetails } from '@/i18n/format';
 import { AppText } from '../ui/AppText';
-import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
-import { TextButton } from '../ui/TextButton';
 import { CountTiles } from './CountTiles';
 import { ImportHeading } from './ImportHeading';
 import { ReportList, type ReportProps } from './ReportList';
@@ -25,14 +26,17 @@ type RowGroupName = (typeof TILES)[number]['group'] | 'warning';
 type ReportedRow = BookRow & { firstRowNumber?: number; libraryTitle?: string };
 
 function describeOutcome(row: ReportedRow, group: RowGroupName): string {
-  const { book, skipReason, libraryTitle } = row;
-  const rowLabel = book.title && t('imports.row', { row: row.rowNumber });
+  const { book, libraryTitle } = row;
+  const rowLabel = t('imports.row', { row: row.rowNumber });
   switch (group) {
     case 'added': {
       const count = book.reads.filter((read) => read.status === 'finished').length;
       return joinDetails(
         t(`common.shelves.${book.shelf}`),
         count > Number(book.shelf === 'finished') && t('imports.readCount', { count }),
+        book.shelf === 'toRead' &&
+          book.reads.at(-1)?.status === 'abandoned' &&
+          t('imports.didNotFinish'),
       );
     }
     case 'merged':
@@ -45,7 +49,7 @@ function describeOutcome(row: ReportedRow, group: RowGroupName): string {
           : t('imports.duplicateReasonWithTitle', { title: libraryTitle }),
       );
     case 'skipped':
-      return joinDetails(rowLabel, skipReason && t(`imports.rowSkipReasons.${skipReason}`));
+      return t('imports.missingTitleReason');
     case 'warning':
       return joinDetails(
         rowLabel,
@@ -63,11 +67,19 @@ export function CsvReport({
 }: ReportProps<CsvPlan> & { lookupControl: ReactNode }) {
   const getRows = (name: RowGroupName): ReportedRow[] => plan[`${name}Rows`];
   const firstGroup = TILES.find((tile) => getRows(tile.group).length > 0)?.group ?? 'added';
-  const [group, setGroup] = useState<RowGroupName>(firstGroup);
+  const [selectedGroup, setSelectedGroup] = useState<RowGroupName>();
+  const group = selectedGroup ?? firstGroup;
+  const listRef = useRef<LegendListRef>(null);
+  const tilesOffsetRef = useRef(0);
+  // On a small screen the rows start below the viewport, where a selection would show no change.
+  useEffect(() => {
+    if (selectedGroup) void listRef.current?.scrollToOffset({ offset: tilesOffsetRef.current });
+  }, [selectedGroup]);
   const { addedRows, duplicateRows, warningRows } = plan;
   const rows = getRows(group);
   return (
     <ReportList
+      ref={listRef}
       items={rows}
       getKey={(row) => `${group}-${row.rowNumber}`}
       renderItem={(row) => (
@@ -78,14 +90,23 @@ export function CsvReport({
         />
       )}
     >
-      <ImportHeading
-        books={(addedRows.length > 0 ? addedRows : duplicateRows)
-          .slice(0, MAX_SPINE_COUNT)
-          .map((row) => row.book)}
-        title={t(isDone ? 'imports.booksAdded' : 'imports.booksReady', { count: addedRows.length })}
-        subtitle={joinDetails(t(`imports.formats.${plan.format}`), fileName)}
-        isDone={isDone}
-      />
+      <View
+        style={styles.overview}
+        onLayout={(event) => (tilesOffsetRef.current = event.nativeEvent.layout.height)}
+      >
+        <ImportHeading
+          books={(addedRows.length > 0 ? addedRows : duplicateRows)
+            .slice(0, MAX_SPINE_COUNT)
+            .map((row) => row.book)}
+          title={t(isDone ? 'imports.booksAdded' : 'imports.booksReady', {
+            count: addedRows.length,
+          })}
+          subtitle={joinDetails(t(`imports.formats.${plan.format}`), fileName)}
+          subtitleLineCount={1}
+          isDone={isDone}
+        />
+        {addedRows.some((row) => row.book.isbn13) && lookupControl}
+      </View>
       <CountTiles
         radioGroupLabel={t('imports.rowGroups')}
         tiles={TILES.map((tile) => ({
@@ -93,20 +114,19 @@ export function CsvReport({
           label: t(`imports.counts.${tile.group === 'added' && !isDone ? 'new' : tile.group}`),
           count: getRows(tile.group).length,
           isSelected: tile.group === group,
-          onSelect: () => setGroup(tile.group),
+          onSelect: () => setSelectedGroup(tile.group),
         }))}
       />
-      {warningRows.length > 0 && (
-        <Notice message={t('imports.warningCount', { count: warningRows.length })}>
-          {group !== 'warning' && (
-            <TextButton
-              label={t('imports.showRows', { count: warningRows.length })}
-              onPress={() => setGroup('warning')}
-            />
-          )}
-        </Notice>
+      {warningRows.length > 0 && group !== 'warning' && (
+        <RowGroup>
+          <Row
+            icon="alert-circle-outline"
+            label={t('imports.warningCount', { count: warningRows.length })}
+            actionLabel={t('imports.showRows')}
+            onPress={() => setSelectedGroup('warning')}
+          />
+        </RowGroup>
       )}
-      {addedRows.some((row) => row.book.isbn13) && lookupControl}
       <View>
         <SectionHeader title={t(`imports.groupTitles.${group}`)} count={rows.length} />
         {rows.length === 0 && (
@@ -116,3 +136,7 @@ export function CsvReport({
     </ReportList>
   );
 }
+
+const styles = StyleSheet.create({
+  overview: { gap: 12 },
+});

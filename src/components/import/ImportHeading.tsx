@@ -7,10 +7,17 @@ interface ImportHeadingProps {
   books: StripBook[];
   title: string;
   subtitle: string;
+  subtitleLineCount?: number;
   isDone?: boolean;
 }
 
-export function ImportHeading({ books, title, subtitle, isDone }: ImportHeadingProps) {
+export function ImportHeading({
+  books,
+  title,
+  subtitle,
+  subtitleLineCount,
+  isDone,
+}: ImportHeadingProps) {
   return (
     <View style={styles.heading}>
       <SpineStrip books={books} />
@@ -26,7 +33,7 @@ export function ImportHeading({ books, title, subtitle, isDone }: ImportHeadingP
           {title}
         </AppText>
       </View>
-      <AppText color="mutedText" isCentered>
+      <AppText color="mutedText" isCentered numberOfLines={subtitleLineCount}>
         {subtitle}
       </AppText>
     </View>

@@ -1,5 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '@/theme/metrics';
 
@@ -19,6 +19,7 @@ interface ReportListProps<Item> {
   /** Shown above the items. */
   children: ReactNode;
   footer?: ReactNode;
+  ref?: Ref<LegendListRef>;
 }
 
 export function ReportList<Item>({
@@ -27,9 +28,11 @@ export function ReportList<Item>({
   renderItem,
   children,
   footer,
+  ref,
 }: ReportListProps<Item>) {
   return (
     <LegendList
+      ref={ref}
       tabIndex={0}
       recycleItems
       data={items}
@@ -49,6 +52,6 @@ export function ReportList<Item>({
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingLeft: GUTTER, paddingRight: GUTTER },
-  header: { gap: 12, paddingTop: 4 },
+  header: { gap: 12 },
   footer: { paddingVertical: 12 },
 });

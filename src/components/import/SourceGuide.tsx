@@ -1,6 +1,8 @@
+import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '@/contexts/theme';
+import { showErrorToast } from '@/hooks/toasts';
 import { formatNumber } from '@/i18n/format';
 import { radii } from '@/theme/metrics';
 import { AppText } from '../ui/AppText';
@@ -8,10 +10,16 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { TextButton } from '../ui/TextButton';
 import { ImportHeading } from './ImportHeading';
 
 const SOURCES = ['goodreads', 'storygraph', 'clippings'] as const;
 export type ImportSource = (typeof SOURCES)[number];
+
+const EXPORT_PAGE_URLS = {
+  goodreads: 'https://www.goodreads.com/review/import',
+  storygraph: 'https://app.thestorygraph.com/user-export',
+};
 
 const KEPT_ICONS = {
   shelves: 'library-outline',
@@ -78,8 +86,19 @@ export function SourceGuide({ source, onChangeSource }: SourceGuideProps) {
             <AppText style={styles.stepText}>{text}</AppText>
           </View>
         ))}
+        {source !== 'clippings' && (
+          <TextButton
+            role="link"
+            label={t('imports.openExportPage', { site: t(`imports.formats.${source}`) })}
+            onPress={() => openURL(EXPORT_PAGE_URLS[source]).catch(showErrorToast)}
+            style={styles.link}
+          />
+        )}
       </Card>
-      <View role="group" aria-label={t('imports.keptTitle')} style={styles.chips}>
+      <AppText variant="captionStrong" color="mutedText" isCentered style={styles.chipsTitle}>
+        {t('imports.keptTitle')}
+      </AppText>
+      <View style={styles.chips}>
         {KEPT_DATA[source].map((name) => (
           <Chip key={name} icon={KEPT_ICONS[name]} label={t(`imports.kept.${name}`)} />
         ))}
@@ -99,5 +118,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   stepText: { flex: 1, paddingTop: 2 },
+  link: { marginVertical: -8 },
+  chipsTitle: { marginBottom: -6 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 6 },
 });

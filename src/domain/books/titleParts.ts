@@ -1,6 +1,5 @@
 import { toAuthorKey, toTextKey } from './textKeys';
 
-const TRAILING_PARENTHESES_PATTERN = /\(([^()]*)\)$/;
 const SERIES_PATTERN = /(?:#\s*|\bbook\s+)(\d+(?:\.\d+)?(?:-\d+(?:\.\d+)?)?)/i;
 const EDITION_PATTERN = /\b(?:edition|classics)\s*$/i;
 
@@ -16,15 +15,15 @@ export interface TitleParts {
 export function splitTitle(title: string): TitleParts {
   let baseTitle = title.trim();
   let series: string | null = null;
-  for (;;) {
-    const match = TRAILING_PARENTHESES_PATTERN.exec(baseTitle);
-    if (!match?.index) break;
-    const suffix = match[1] ?? '';
+  while (baseTitle.endsWith(')')) {
+    const index = baseTitle.lastIndexOf('(');
+    const suffix = baseTitle.slice(index + 1, -1);
+    if (index <= 0 || suffix.includes(')')) break;
     if (series === null && SERIES_PATTERN.test(suffix)) series = suffix;
     else if (!EDITION_PATTERN.test(suffix)) break;
-    baseTitle = baseTitle.slice(0, match.index).trimEnd();
+    baseTitle = baseTitle.slice(0, index).trimEnd();
   }
-  return { baseTitle, mainTitle: baseTitle.split(/[:：]/)[0]?.trim() || baseTitle, series };
+  return { baseTitle, mainTitle: baseTitle.split(/[:：]/, 1)[0]?.trim() || baseTitle, series };
 }
 
 /** Returns the key that editions of one book share: base title and first author. */

@@ -5,7 +5,7 @@ import { parseBookRows } from './csv/csvBooks';
 import { type DateOrder, detectDateOrder } from './csv/csvDates';
 import type { CsvFile } from './csv/csvPlan';
 import { findCsvHeader, readCsvRows } from './csv/csvTable';
-import { normalizeLineEnds } from './lineEnds';
+import { convertLoneCarriageReturns } from './fileText';
 
 /** Enough for 20 lines that a spreadsheet has padded to all of its 16,384 columns. */
 const HEADER_SEARCH_LENGTH = 400_000;
@@ -27,16 +27,18 @@ export interface ParseOptions {
 
 /** @throws AppError `noHeader`, `noEntries`, `unclosedQuote`, `tooManyRecords` */
 export function* parseImportFile(
-  text: string,
+  fileText: string,
   options: ParseOptions = {},
 ): Steps<ImportFile | DateOrderPrompt> {
-  const header = findCsvHeader(normalizeLineEnds(text.slice(0, HEADER_SEARCH_LENGTH)));
+  const text = convertLoneCarriageReturns(fileText);
+  const header = findCsvHeader(text.slice(0, HEADER_SEARCH_LENGTH));
   if (!header) {
     const file = yield* parseClippings(text);
     if (file.entryCount > file.skipCounts.unreadable) return file;
-    throw new AppError(options.isClippingsExpected ? 'noEntries' : 'noHeader');
+    const isClippingsExpected = options.isClippingsExpected || /^={10}[ \t]*$/m.test(text);
+    throw new AppError(isClippingsExpected ? 'noEntries' : 'noHeader');
   }
-  const rows = yield* scaleSteps(readCsvRows(normalizeLineEnds(text), header), 0, 0.3);
+  const rows = yield* scaleSteps(readCsvRows(text, header), 0, 0.3);
   const detection = yield* scaleSteps(detectDateOrder(rows), 0.3, 0.4);
   let dateOrder = options.dateOrder;
   if ('order' in detection) dateOrder = detection.order;

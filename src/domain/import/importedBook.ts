@@ -1,5 +1,4 @@
-import { type BookRecord, MAX_TITLE_LENGTH } from '../books/book';
-import { collapseWhitespace } from '../books/textKeys';
+import type { BookRecord } from '../books/book';
 import type { LocalDate } from '../localDate';
 import type { Read } from '../reads/read';
 
@@ -37,12 +36,4 @@ export interface LibraryBook extends Pick<
   'id' | 'title' | 'authors' | 'isbn13' | 'coverPath' | 'spineColor'
 > {
   matchKey: string;
-}
-
-/** Collapses `text` and cuts it to `MAX_TITLE_LENGTH` without splitting a surrogate pair. */
-export function toStoredTitle(text: string): string {
-  const title = collapseWhitespace(text);
-  return title.length > MAX_TITLE_LENGTH
-    ? title.slice(0, MAX_TITLE_LENGTH).replace(/ ?[\ud800-\udbff]?$/, '')
-    : title;
 }

@@ -8,7 +8,7 @@ import { insertLibraryRecords } from '@/db/repositories/libraryRecordsRepository
 import { AppError } from '@/domain/appError';
 import { planClippingsImport, type TitleChoices } from '@/domain/import/clippings/clippingsPlan';
 import { planCsvImport } from '@/domain/import/csv/csvPlan';
-import { decodeText } from '@/domain/import/decodeText';
+import { decodeText } from '@/domain/import/fileText';
 import {
   type DateOrderPrompt,
   type ImportFile,

@@ -1,7 +1,6 @@
 import { collapseWhitespace } from '../../books/textKeys';
 import { ITEMS_PER_STEP, type Steps } from '../../steps';
-import { findEnd } from '../findEnd';
-import { hasLoneCarriageReturn, normalizeLineEnds } from '../lineEnds';
+import { findEnd, normalizeLineEnds } from '../fileText';
 import { memoizeLastCall } from './memoizeLastCall';
 import { type ClippingMetadata, createMetadataParser } from './metadataLine';
 
@@ -79,10 +78,8 @@ function findSeparator(text: string, offset: number): { start: number; end: numb
   return { start: text.length, end: text.length };
 }
 
-/** Parses the decoded text of a Kindle's "My Clippings.txt". */
-export function* parseClippings(fileText: string): Steps<ClippingsFile> {
-  // The CR of a Kindle's CRLF is trailing whitespace to this parser, so the file need not be copied.
-  const text = hasLoneCarriageReturn(fileText) ? normalizeLineEnds(fileText) : fileText;
+/** Parses a Kindle's "My Clippings.txt" with LF or CRLF line ends. */
+export function* parseClippings(text: string): Steps<ClippingsFile> {
   const file: ClippingsFile = {
     format: 'clippings',
     entryCount: 0,

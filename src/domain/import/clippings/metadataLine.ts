@@ -46,7 +46,7 @@ interface DateFields {
 }
 
 /** Converts ASCII digits that a pattern has matched, without the general parsing of `Number`. */
-export function parseDigits(digits = ''): number {
+function parseDigits(digits = ''): number {
   let value = 0;
   for (let index = 0; index < digits.length; index++)
     value = value * 10 + digits.charCodeAt(index) - 0x30;

@@ -1,6 +1,6 @@
 import { isNameSuffix } from '../../books/textKeys';
 import { isTitleSuffix } from '../../books/titleParts';
-import { type ImportedBook, toStoredTitle } from '../importedBook';
+import type { ImportedBook } from '../importedBook';
 
 const UNKNOWN_AUTHOR_PATTERN = /^(unknown|desconocido)$/i;
 
@@ -28,10 +28,10 @@ export function parseTitleLine(line: string): Pick<ImportedBook, 'title' | 'auth
   const index = findOpeningParenthesis(line);
   const suffix = line.slice(index + 1, -1).trim();
   if (index <= 0 || isTitleSuffix(suffix) || /^\d+$/.test(suffix))
-    return { title: toStoredTitle(line), authors: [] };
+    return { title: line, authors: [] };
   const names = suffix
     .split(';')
     .map(toDisplayName)
     .filter((name) => name && !UNKNOWN_AUTHOR_PATTERN.test(name));
-  return { title: toStoredTitle(line.slice(0, index)), authors: [...new Set(names)] };
+  return { title: line.slice(0, index).trimEnd(), authors: [...new Set(names)] };
 }

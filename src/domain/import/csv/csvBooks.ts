@@ -7,7 +7,7 @@ import { NOTE_SEPARATOR } from '../../export/libraryCsv';
 import { parseReadHistory } from '../../export/readHistory';
 import { MAX_RATING, toStars } from '../../rating';
 import { forEachInSteps, type Steps } from '../../steps';
-import { type ImportedBook, type ImportedRead, toStoredTitle } from '../importedBook';
+import type { ImportedBook, ImportedRead } from '../importedBook';
 import { MAX_RECORD_COUNT } from '../limits';
 import { type DateOrder, parseDate, parseDateRanges } from './csvDates';
 import {
@@ -15,6 +15,7 @@ import {
   createHushleafReads,
   createStoryGraphReads,
   findRowStatus,
+  isStatusName,
   type RowReadFields,
 } from './csvReads';
 import type { CsvCells, CsvFormat, CsvRow } from './csvTable';
@@ -30,19 +31,23 @@ import {
 
 const MAX_READ_COUNT = 999;
 const MAX_YEAR = 9_999;
-/** The label of a totals row, or a rule drawn with punctuation. */
-const FOOTER_LABEL_PATTERN = /^((grand |sub)?totals?|sum|average|count):?$|^[^\p{L}\p{N}]+$/iu;
 
-/** A part of a row that could not be read. The rest of the row is imported. */
-type RowWarning = 'date' | 'rating' | 'pageCount' | 'readCount' | 'readHistory' | 'truncated';
-type RowSkipReason = 'missingTitle' | 'misaligned' | 'notABook';
+/** A value that is left out of a row, or a reason to doubt the row. The row is imported anyway. */
+type RowWarning =
+  | 'date'
+  | 'rating'
+  | 'pageCount'
+  | 'readCount'
+  | 'readHistory'
+  | 'truncated'
+  | 'misaligned'
+  | 'noAuthorOrStatus';
 
 export interface BookRow {
   rowNumber: number;
   book: ImportedBook;
   matchKey: string;
   seriesKey: string;
-  skipReason: RowSkipReason | null;
   warnings: RowWarning[];
 }
 
@@ -56,22 +61,23 @@ function parseAuthors(cells: CsvCells, format: CsvFormat): string[] {
 }
 
 function parseTags(cells: CsvCells, format: CsvFormat): string[] {
-  const isTag = (name: string) => name !== '' && !findRowStatus(name);
   const tags =
-    format === 'hushleaf' ? parseQuotedList(cells.tags) : splitList(cells.tags).filter(isTag);
-  return isTag(cells.status) ? [...tags, cells.status] : tags;
+    format === 'hushleaf'
+      ? parseQuotedList(cells.tags)
+      : splitList(cells.tags).filter((name) => !isStatusName(name, cells.status));
+  return cells.status && !findRowStatus(cells.status) ? [...tags, cells.status] : tags;
 }
 
-function findSkipReason({ cells, hasExtraCells }: CsvRow): RowSkipReason | null {
-  if (!cells.title) return 'missingTitle';
-  if (!cells.author && !cells.status && FOOTER_LABEL_PATTERN.test(cells.title)) return 'notABook';
+function listStructureWarnings({ cells, isTruncated, hasExtraCells }: CsvRow): RowWarning[] {
+  if (isTruncated) return ['truncated'];
   // An unquoted delimiter shifts every later cell, which puts another value in the status column.
-  return hasExtraCells && !findRowStatus(cells.status) ? 'misaligned' : null;
+  if (hasExtraCells && !findRowStatus(cells.status)) return ['misaligned'];
+  return cells.author || cells.status ? [] : ['noAuthorOrStatus'];
 }
 
 function parseBookRow(row: CsvRow, csvFormat: CsvFormat, dateOrder: DateOrder): BookRow {
   const { cells } = row;
-  const warnings: RowWarning[] = row.isTruncated ? ['truncated'] : [];
+  const warnings = listStructureWarnings(row);
   function warnIfNull<Value>(warning: RowWarning, value: Value | null): Value | null {
     if (value === null && !warnings.includes(warning)) warnings.push(warning);
     return value;
@@ -102,7 +108,7 @@ function parseBookRow(row: CsvRow, csvFormat: CsvFormat, dateOrder: DateOrder): 
   const minutesText = /\((\d+) minutes\)/i.exec(cells.binding)?.[1] ?? '';
   const noteCells = isOwnExport ? cells.privateNotes.split(NOTE_SEPARATOR) : [cells.privateNotes];
   const book: ImportedBook = {
-    title: toStoredTitle(cells.title),
+    title: collapseWhitespace(cells.title),
     authors: parseAuthors(cells, csvFormat),
     isbn13: parseIsbnCell(cells.isbn13) ?? parseIsbnCell(cells.isbn, csvFormat !== 'storygraph'),
     year: parseInteger(cells.originalYear || cells.editionYear, MAX_YEAR) || null,
@@ -132,7 +138,6 @@ function parseBookRow(row: CsvRow, csvFormat: CsvFormat, dateOrder: DateOrder): 
     book,
     matchKey: toMatchKey(book),
     seriesKey: toSeriesKey(book.title),
-    skipReason: findSkipReason(row),
     warnings,
   };
 }

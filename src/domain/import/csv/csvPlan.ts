@@ -22,6 +22,7 @@ export interface CsvPlan {
   addedRows: BookRow[];
   mergedRows: (BookRow & { firstRowNumber: number })[];
   duplicateRows: (BookRow & { libraryTitle: string })[];
+  /** The rows that have no title. */
   skippedRows: BookRow[];
   /** The rows, other than skipped ones, that have warnings. */
   warningRows: BookRow[];
@@ -84,7 +85,7 @@ function mergeBooks(group: RowGroup): ImportedBook {
 
 /** @throws AppError `tooManyReads` */
 export function* planCsvImport({ format, rows }: CsvFile, library: LibraryBook[]): Steps<CsvPlan> {
-  const usableRows = rows.filter((row) => !row.skipReason);
+  const usableRows = rows.filter((row) => row.book.title);
   const libraryEntries = library.map((book) => ({
     book,
     matchKey: book.matchKey,
@@ -114,7 +115,7 @@ export function* planCsvImport({ format, rows }: CsvFile, library: LibraryBook[]
     addedRows: [],
     mergedRows: [],
     duplicateRows: [],
-    skippedRows: rows.filter((row) => row.skipReason),
+    skippedRows: rows.filter((row) => !row.book.title),
     warningRows: usableRows.filter((row) => row.warnings.length > 0),
   };
   function classifyRow([row, group]: [BookRow, RowGroup]) {

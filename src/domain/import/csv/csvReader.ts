@@ -1,10 +1,11 @@
 import { AppError } from '../../appError';
-import { findEnd } from '../findEnd';
+import { findEnd } from '../fileText';
 
 const QUOTE_CODE = 0x22;
 const LINE_FEED_CODE = 0x0a;
+const CARRIAGE_RETURN_CODE = 0x0d;
 
-/** Reads RFC 4180 records from text with LF line ends. */
+/** Reads RFC 4180 records from text with LF or CRLF line ends. */
 export class CsvReader {
   /**
    * @param offset Index in `text` of the next record.
@@ -52,11 +53,13 @@ export class CsvReader {
           offset = end;
         }
         cells[cellCount++] = cell + text.slice(offset + 1, end - 1);
+        if (text.charCodeAt(end) === CARRIAGE_RETURN_CODE) end++;
       } else {
         if (delimiterIndex < offset) delimiterIndex = findEnd(text, delimiter, offset);
         if (lineEnd < offset) lineEnd = findEnd(text, '\n', offset);
         end = delimiterIndex < lineEnd ? delimiterIndex : lineEnd;
-        cells[cellCount++] = text.slice(offset, end);
+        const isBeforeCrlf = end === lineEnd && text.charCodeAt(end - 1) === CARRIAGE_RETURN_CODE;
+        cells[cellCount++] = text.slice(offset, isBeforeCrlf ? end - 1 : end);
       }
       offset = end + 1;
       if (end === text.length || text.charCodeAt(end) === LINE_FEED_CODE) break;
@@ -65,5 +68,12 @@ export class CsvReader {
     this.offset = offset;
     this.delimiterIndex = delimiterIndex;
     return cells.slice(0, cellCount);
+  }
+
+  /** @throws AppError `unclosedQuote` */
+  readAllRows(): string[][] {
+    const rows: string[][] = [];
+    for (let row = this.readRow(); row; row = this.readRow()) rows.push(row);
+    return rows;
   }
 }

@@ -22,6 +22,11 @@ export function findRowStatus(name: string): RowStatus | undefined {
   return ROW_STATUSES.get(name.toLowerCase().replace(/[\s_]+/g, '-'));
 }
 
+/** Whether `tag` is a status as the sites write it, or as `statusCell` of its own row does. */
+export function isStatusName(tag: string, statusCell: string): boolean {
+  return ROW_STATUSES.has(tag.toLowerCase()) || (tag === statusCell && !!findRowStatus(tag));
+}
+
 /** What one row says about its reads, apart from the dates of earlier ones. */
 export interface RowReadFields extends RowStatus, Pick<ImportedRead, 'format' | 'length'> {
   readCount: number;

@@ -2,14 +2,14 @@ import { AppError, hasErrorCode } from '../../appError';
 import { unescapeFormula } from '../../export/csvCells';
 import { READ_HISTORY_COLUMN } from '../../export/readHistory';
 import { ITEMS_PER_STEP, type Steps } from '../../steps';
-import { findEnd } from '../findEnd';
+import { findEnd } from '../fileText';
 import { MAX_RECORD_COUNT } from '../limits';
 import { CsvReader } from './csvReader';
 
 const HEADER_SEARCH_LINE_COUNT = 20;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Excel's delimiter declaration. A spreadsheet does not show it as a row. */
-const DECLARATION_PATTERN = /^"?sep=(.)"?\n/i;
+const DECLARATION_PATTERN = /^"?sep=(.)"?\r?\n/i;
 
 /** The header names of each column that is read, in order of preference. */
 const COLUMN_NAMES = {
@@ -62,11 +62,12 @@ export interface CsvRow {
 
 const toNameKey = (name: string) => name.toLowerCase().replace(/[\s"_/-]/g, '');
 
-function readHeaderKeys(line: string, delimiter: string): string[] {
+/** Returns null if `text` is not valid CSV, which the lines above a header need not be. */
+function tryReadRecords(text: string, delimiter: string): string[][] | null {
   try {
-    return new CsvReader(line, delimiter).readRow()?.map(toNameKey) ?? [];
+    return new CsvReader(text, delimiter).readAllRows();
   } catch (error) {
-    if (hasErrorCode(error, 'unclosedQuote')) return [];
+    if (hasErrorCode(error, 'unclosedQuote')) return null;
     throw error;
   }
 }
@@ -88,13 +89,16 @@ function matchHeader(keys: string[]) {
 export function findCsvHeader(text: string): CsvHeader | null {
   const [declaration = '', ...declaredDelimiters] = DECLARATION_PATTERN.exec(text) ?? [];
   let offset = declaration.length;
-  for (let rowNumber = 1; rowNumber <= HEADER_SEARCH_LINE_COUNT; rowNumber++) {
-    const line = text.slice(offset, findEnd(text, '\n', offset));
-    offset += line.length + 1;
+  for (let lineIndex = 0; lineIndex < HEADER_SEARCH_LINE_COUNT; lineIndex++) {
+    const dataOffset = findEnd(text, '\n', offset) + 1;
     for (const delimiter of [...declaredDelimiters, ...DELIMITERS]) {
-      const header = matchHeader(readHeaderKeys(line, delimiter));
-      if (header) return { ...header, delimiter, rowNumber, dataOffset: offset };
+      const names = tryReadRecords(text.slice(offset, dataOffset), delimiter)?.[0] ?? [];
+      const header = matchHeader(names.map(toNameKey));
+      if (!header) continue;
+      const titleRows = tryReadRecords(text.slice(declaration.length, offset), delimiter);
+      return { ...header, delimiter, rowNumber: (titleRows?.length ?? lineIndex) + 1, dataOffset };
     }
+    offset = dataOffset;
   }
   return null;
 }
