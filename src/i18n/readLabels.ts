@@ -1,7 +1,12 @@
 import { t } from 'i18next';
 import { getYear, MINUTE_MS } from '@/domain/localDate';
 import type { Read } from '@/domain/reads/read';
-import { getReadNumber, type ReadHistory, type ReadSummary } from '@/domain/reads/readHistory';
+import {
+  findResumableRead,
+  getReadNumber,
+  type ReadHistory,
+  type ReadSummary,
+} from '@/domain/reads/readHistory';
 import { type Edition, getEndDate } from '@/domain/reads/readValidation';
 import type { reads } from './en/reads';
 import { formatDate, formatMinutes, joinDetails } from './format';
@@ -18,6 +23,12 @@ export function getReadTitle(history: ReadHistory, read: Read): string {
   return read.status === 'abandoned'
     ? t('reads.statuses.abandoned')
     : getReadOrdinalLabel(getReadNumber(history, read.id));
+}
+
+/** Returns the label of the action that moves a book to Reading. */
+export function getStartReadingLabel(history: ReadHistory): string {
+  if (findResumableRead(history)) return t('reads.book.resumeReading');
+  return t(history.book.finishedReadCount > 0 ? 'reads.book.readAgain' : 'reads.book.startReading');
 }
 
 export function formatEditionLength({ format, length }: Edition): string | null {

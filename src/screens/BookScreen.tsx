@@ -46,13 +46,13 @@ function BookDetail({ history, isDuplicate }: BookDetailProps) {
       title={book.title}
       titleRevealOffset={TITLE_REVEAL_OFFSET}
       actions={<BookMenuButton book={book} onAbandon={() => runMove({ type: 'abandon' })} />}
-      footer={<BookActionBar history={history} onRead={moveToReading} />}
+      footer={<BookActionBar history={history} onStartReading={moveToReading} />}
       isFooterFloating
       contentStyle={{ paddingBottom: insets.bottom + ACTION_BAR_CLEARANCE }}
     >
       <CoverGradient color={book.spineColor} />
       <BookHeading book={book} />
-      {isDuplicate && <DuplicateNotice book={book} onRead={moveToReading} />}
+      {isDuplicate && <DuplicateNotice history={history} onStartReading={moveToReading} />}
       <BookRating history={history} />
       <BookTags book={book} />
       <SegmentedControl

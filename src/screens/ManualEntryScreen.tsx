@@ -15,8 +15,8 @@ export function ManualEntryScreen({ route }: ScreenProps<'ManualEntry'>) {
   const { isbn13, title } = route.params ?? {};
   const { t } = useTranslation();
   const form = useBookForm({ isbn13, title });
-  const allowLeaving = useScreenDiscardGuard(form.formState.isDirty);
-  const { choice, setChoice, addBook, submitLabel } = useAddBook(allowLeaving);
+  const allowExit = useScreenDiscardGuard(form.formState.isDirty);
+  const { choice, setChoice, addBook, submitLabel } = useAddBook(allowExit);
   const submission = useAction(
     form.handleSubmit((details) =>
       // Only an ISBN that the reader already asked the server about is looked up again.

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useOpenSheet } from '@/contexts/sheets';
 import { useAppTheme } from '@/contexts/theme';
 import { findLatestRead, type ReadHistory } from '@/domain/reads/readHistory';
+import { getStartReadingLabel } from '@/i18n/readLabels';
 import { radii, shadows } from '@/theme/metrics';
 import { NewNoteSheet } from '../notes/NewNoteSheet';
 import { ProgressLogSheet } from '../progress/ProgressLogSheet';
@@ -14,12 +15,11 @@ const BUTTON_SIZE = 50;
 
 interface BookActionBarProps {
   history: ReadHistory;
-  /** Moves the book to Reading. */
-  onRead(): void;
+  onStartReading(): void;
 }
 
 /** The floating bar with the main action for the book's shelf. */
-export function BookActionBar({ history, onRead }: BookActionBarProps) {
+export function BookActionBar({ history, onStartReading }: BookActionBarProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const navigation = useNavigation();
@@ -29,9 +29,8 @@ export function BookActionBar({ history, onRead }: BookActionBarProps) {
 
   function getMainAction() {
     if (!activeRead) {
-      return finishedReadCount > 0
-        ? ({ icon: 'repeat', label: t('reads.book.readAgain'), onPress: onRead } as const)
-        : ({ icon: 'book', label: t('reads.book.startReading'), onPress: onRead } as const);
+      const icon = finishedReadCount > 0 ? 'repeat' : 'book';
+      return { icon, label: getStartReadingLabel(history), onPress: onStartReading } as const;
     }
     if (activeRead.activity.hasActiveSession) {
       const onPress = () => navigation.navigate('ActiveSession', undefined, { pop: true });

@@ -1,12 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Book } from '@/domain/books/book';
+import type { ReadHistory } from '@/domain/reads/readHistory';
+import { getStartReadingLabel } from '@/i18n/readLabels';
 import { Notice } from '../ui/Notice';
 import { TextButton } from '../ui/TextButton';
 
-/** Explains why adding a book opened this one. It goes away once the book is moved or read. */
-export function DuplicateNotice({ book, onRead }: { book: Book; onRead(): void }) {
+interface DuplicateNoticeProps {
+  history: ReadHistory;
+  onStartReading(): void;
+}
+
+/** Explains why adding a book opened this one. It is hidden once the book is moved or read. */
+export function DuplicateNotice({ history, onStartReading }: DuplicateNoticeProps) {
   const { t } = useTranslation();
+  const { book } = history;
   const [{ shelf, lastActivityAt }] = useState(book);
   if (book.shelf !== shelf || book.lastActivityAt !== lastActivityAt) return null;
   return (
@@ -16,10 +23,7 @@ export function DuplicateNotice({ book, onRead }: { book: Book; onRead(): void }
       message={t('reads.book.duplicateMessage', { shelf: t(`common.shelves.${shelf}`) })}
     >
       {shelf !== 'reading' && (
-        <TextButton
-          label={t(book.finishedReadCount > 0 ? 'reads.book.readAgain' : 'reads.book.startReading')}
-          onPress={onRead}
-        />
+        <TextButton label={getStartReadingLabel(history)} onPress={onStartReading} />
       )}
     </Notice>
   );

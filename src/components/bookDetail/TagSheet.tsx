@@ -33,7 +33,7 @@ export function TagSheet({ bookId }: { bookId: string }) {
     (tag) => toTagKey(tag) !== toTagKey(lastTypedTag),
   );
 
-  /** Empties the field at once, so that typing can go on, and refills it on failure. */
+  /** Clears the field before saving, so that typing can continue, and restores it on failure. */
   async function addTags(tags: string[]): Promise<boolean> {
     setText('');
     setErrorMessage(undefined);

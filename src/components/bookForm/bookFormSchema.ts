@@ -29,8 +29,6 @@ function parseNumberInRange(text: string, min: number, max: number): number | nu
   return value !== null && value >= min && value <= max ? value : null;
 }
 
-const getAudioLimitMessage = () => t('library.form.audioTooLong', { max: MAX_AUDIO_MINUTES / 60 });
-
 const lineSchema = z
   .string()
   .overwrite(collapseWhitespace)
@@ -48,7 +46,7 @@ const lengthFieldsSchema = z
   })
   .refine((fields) => getTotalMinutes(fields) <= MAX_AUDIO_MINUTES, {
     path: ['hours'],
-    error: getAudioLimitMessage,
+    error: () => t('library.form.audioTooLong', { max: MAX_AUDIO_MINUTES / 60 }),
   });
 
 function getTotalMinutes({ hours, minutes }: Record<'hours' | 'minutes', number | null>): number {

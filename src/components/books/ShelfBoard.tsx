@@ -11,7 +11,7 @@ interface ShelfBoardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The wooden plank under a row of spines. It stretches to the width of its parent. */
+/** The board under a row of spines. It stretches to the width of its parent. */
 export function ShelfBoard({ isRounded, style }: ShelfBoardProps) {
   const { isDark } = useAppTheme();
   const shape = { height: SHELF_BOARD_HEIGHT, borderRadius: isRounded ? 4 : 0 };

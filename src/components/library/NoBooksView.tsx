@@ -7,7 +7,7 @@ import { MessageView } from '../ui/MessageView';
 import { PushButton } from '../ui/PushButton';
 import { listSelectedOptions } from './filterOptions';
 
-/** Explains why `filter` yields no books, and leads on. */
+/** Explains why `filter` yields no books, and offers to clear it or to add a book. */
 export function NoBooksView({
   filter,
   onClearFilters,

@@ -44,7 +44,7 @@ export function listFilterGroups(): { title: string; options: FilterOption[] }[]
       title: t('library.shelf.history'),
       options: [
         { field: 'isReread', value: true, label: t('library.shelf.reread') },
-        { field: 'hasAbandonedRead', value: true, label: t('library.shelf.didNotFinish') },
+        { field: 'hasAbandonedRead', value: true, label: t('reads.statuses.abandoned') },
       ],
     },
   ];

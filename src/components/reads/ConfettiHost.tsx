@@ -18,12 +18,12 @@ const DURATION_MS = 2_400;
 /** Multiples of an irrational `step` spread evenly over 0 to 1 with no visible pattern. */
 const getFraction = (index: number, step: number) => (index * step) % 1;
 
-/** Distances are fractions of the screen. Pieces leave from the two sides in turn. */
+/** Distances are fractions of the screen. Pieces start from alternate sides. */
 const PIECES = Array.from({ length: 56 }, (_, index) => ({
   isFromLeft: index % 2 === 0,
-  reach: 0.1 + 0.75 * getFraction(index, Math.SQRT2),
-  rise: 0.25 + 0.45 * getFraction(index * index, Math.E),
-  turnCount: 1 + 3 * getFraction(index, Math.PI),
+  distanceX: 0.1 + 0.75 * getFraction(index, Math.SQRT2),
+  distanceY: 0.25 + 0.45 * getFraction(index * index, Math.E),
+  rotationCount: 1 + 3 * getFraction(index, Math.PI),
   color: confettiColors[Math.floor(index / 2) % confettiColors.length],
 }));
 
@@ -39,23 +39,23 @@ type ConfettiPieceProps = (typeof PIECES)[number] & { progress: SharedValue<numb
 
 function ConfettiPiece({
   isFromLeft,
-  reach,
-  rise,
-  turnCount,
+  distanceX,
+  distanceY,
+  rotationCount,
   color,
   progress,
 }: ConfettiPieceProps) {
   const { width, height } = useSafeAreaFrame();
   const animatedStyle = useAnimatedStyle(() => {
     const time = progress.get();
-    const travel = 1 - (1 - time) ** 5;
+    const easedTime = 1 - (1 - time) ** 5;
     return {
       opacity: interpolate(time, [0, 0.75, 1], [1, 1, 0]),
       transform: [
-        { translateX: width * (isFromLeft ? reach * travel : 1 - reach * travel) },
-        { translateY: height * (0.65 - rise * travel + 0.55 * time * time) },
-        { rotate: `${360 * turnCount * time}deg` },
-        { scaleY: 0.65 + 0.35 * Math.cos(12 * turnCount * time) },
+        { translateX: width * (isFromLeft ? distanceX * easedTime : 1 - distanceX * easedTime) },
+        { translateY: height * (0.65 - distanceY * easedTime + 0.55 * time * time) },
+        { rotate: `${360 * rotationCount * time}deg` },
+        { scaleY: 0.65 + 0.35 * Math.cos(12 * rotationCount * time) },
       ],
     };
   });

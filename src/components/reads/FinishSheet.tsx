@@ -30,7 +30,7 @@ interface FinishSheetProps {
   readId?: string;
 }
 
-/** Describes where a read finished on `finishedAt` will stand in its year. */
+/** Describes the ordinal that a read finished on `finishedAt` gets in its year, against the goal. */
 function useGoalLine(finishedAt: LocalDate | null, isSaving: boolean): string {
   const { t } = useTranslation();
   const today = useToday();
@@ -45,8 +45,9 @@ function useGoalLine(finishedAt: LocalDate | null, isSaving: boolean): string {
   const period =
     year === getYear(today) ? t('reads.finish.thisYear') : t('reads.finish.inYear', { year });
   if (target === null) return t('reads.finish.bookNumber', { number, period });
-  const standing = number < target ? 'withinGoal' : number > target ? 'beyondGoal' : 'goalReached';
-  return t(`reads.finish.${standing}`, { number, target, period });
+  const goalStatus =
+    number < target ? 'withinGoal' : number > target ? 'beyondGoal' : 'goalReached';
+  return t(`reads.finish.${goalStatus}`, { number, target, period });
 }
 
 function FinishForm({

@@ -11,7 +11,7 @@ import { SwitchRow } from '../ui/SwitchRow';
 
 /**
  * Returns the "Finished on" and "Read earlier" rows as separate children for a `RowGroup`. Turning
- * "Read earlier" off brings back the date that it replaced.
+ * "Read earlier" off restores the date that it replaced.
  */
 export function useFinishDateRows(
   finishedAt: LocalDate | null,

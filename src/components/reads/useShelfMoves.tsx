@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useServices } from '@/contexts/services';
 import { useOpenSheet } from '@/contexts/sheets';
 import type { Shelf } from '@/domain/books/book';
-import { findLatestRead, type ReadHistory, type ReadSummary } from '@/domain/reads/readHistory';
+import { findResumableRead, type ReadHistory, type ReadSummary } from '@/domain/reads/readHistory';
 import type { ShelfMove } from '@/domain/reads/shelfMoves';
 import { useAction } from '@/hooks/useAction';
 import { formatMinutes } from '@/i18n/format';
@@ -36,8 +36,8 @@ export function useShelfMoves(history: ReadHistory) {
   const openRereadSheet = (title: string) => openSheet(<RereadSheet book={book} title={title} />);
 
   function moveToReading() {
-    const abandonedRead = findLatestRead(history, 'abandoned');
-    if (abandonedRead && book.shelf === 'toRead') {
+    const abandonedRead = findResumableRead(history);
+    if (abandonedRead) {
       const items: MenuItem[] = [
         {
           icon: 'play-outline',

@@ -40,6 +40,11 @@ export function findLatestRead({ reads }: ReadHistory, status: Read['status']) {
   return latestRead?.status === status ? latestRead : undefined;
 }
 
+/** Returns the abandoned read that moving the book to Reading offers to resume. */
+export function findResumableRead(history: ReadHistory) {
+  return history.book.shelf === 'toRead' ? findLatestRead(history, 'abandoned') : undefined;
+}
+
 export function getNextSequence({ reads }: ReadHistory): number {
   return reads.reduce((sequence, read) => Math.max(sequence, read.sequence + 1), 0);
 }

@@ -40,7 +40,6 @@ export const library = {
     searchTags: 'Find a tag',
     minRating: '{{count, number}}+ stars',
     reread: 'Reread',
-    didNotFinish: 'Did not finish',
     showBooks_zero: 'No books match',
     showBooks_one: 'Show {{count, number}} book',
     showBooks_other: 'Show {{count, number}} books',

@@ -54,6 +54,7 @@ export const reads = {
     startSession: 'Start session',
     openSession: 'Open session',
     startReading: 'Start reading',
+    resumeReading: 'Pick it up again',
     readAgain: 'Read again',
     logProgress: 'Log progress',
     addNote: 'Add a note or quote',

@@ -11,7 +11,8 @@ export function createCoverService({
   coverPalette,
   media,
 }: Dependencies<'api' | 'coverPalette' | 'media'>) {
-  async function describeCover(coverPath: string): Promise<StoredCover> {
+  /** Deletes the file at `coverPath` if it cannot be decoded. */
+  async function toStoredCover(coverPath: string): Promise<StoredCover> {
     try {
       return {
         coverPath,
@@ -26,7 +27,7 @@ export function createCoverService({
   /** Stores the server's cover. The caller assigns the result to a book. */
   async function storeServerCover(coverUrl: string): Promise<StoredCover> {
     const { bytes, extension } = await api.fetchCover(coverUrl);
-    return describeCover(await media.saveBytes(bytes, extension));
+    return toStoredCover(await media.saveBytes(bytes, extension));
   }
 
   return {
@@ -34,7 +35,7 @@ export function createCoverService({
     resolveCoverUrl: (coverUrl: string) => api.resolveCoverUrl(coverUrl),
 
     /** Stores the reader's own image. The caller assigns the result to a book. */
-    storeOwnCover: async (uri: string) => describeCover(await media.savePhoto(uri, MAX_COVER_SIZE)),
+    storeOwnCover: async (uri: string) => toStoredCover(await media.savePhoto(uri, MAX_COVER_SIZE)),
   };
 }
 

@@ -99,63 +99,13 @@ describe('listing books', () => {
   });
 
   it.each([
-    [
-      'recent',
-      [
-        'A Man’s 100% Guide',
-        '吾輩は猫である',
-        'Les Misérables',
-        'The Snowman',
-        'Emma',
-        'Jane Eyre',
-      ],
-    ],
-    [
-      'title',
-      [
-        'Emma',
-        'Jane Eyre',
-        'Les Misérables',
-        'A Man’s 100% Guide',
-        'The Snowman',
-        '吾輩は猫である',
-      ],
-    ],
-    [
-      'author',
-      [
-        'Emma',
-        'Jane Eyre',
-        'Les Misérables',
-        'The Snowman',
-        '吾輩は猫である',
-        'A Man’s 100% Guide',
-      ],
-    ],
-    [
-      'rating',
-      [
-        'Emma',
-        'Jane Eyre',
-        'The Snowman',
-        'A Man’s 100% Guide',
-        '吾輩は猫である',
-        'Les Misérables',
-      ],
-    ],
-    [
-      'finishDate',
-      [
-        'The Snowman',
-        'Jane Eyre',
-        'Emma',
-        'A Man’s 100% Guide',
-        '吾輩は猫である',
-        'Les Misérables',
-      ],
-    ],
+    ['recent', 'A Man’s 100% Guide|吾輩は猫である|Les Misérables|The Snowman|Emma|Jane Eyre'],
+    ['title', 'Emma|Jane Eyre|Les Misérables|A Man’s 100% Guide|The Snowman|吾輩は猫である'],
+    ['author', 'Emma|Jane Eyre|Les Misérables|The Snowman|吾輩は猫である|A Man’s 100% Guide'],
+    ['rating', 'Emma|Jane Eyre|The Snowman|A Man’s 100% Guide|吾輩は猫である|Les Misérables'],
+    ['finishDate', 'The Snowman|Jane Eyre|Emma|A Man’s 100% Guide|吾輩は猫である|Les Misérables'],
   ])('sorts by %s', async (sort, expectedTitles) => {
-    expect(await listTitles({}, sort)).toEqual(expectedTitles);
+    expect(await listTitles({}, sort)).toEqual(expectedTitles.split('|'));
   });
 
   it.each([
