@@ -16,6 +16,7 @@ import { coverPalette } from '@/platform/native/coverPalette';
 import { DatePicker } from '@/platform/native/DatePicker';
 import { files } from '@/platform/native/files';
 import { lifecycle } from '@/platform/native/lifecycle';
+import { links } from '@/platform/native/links';
 import { createNotifications } from '@/platform/native/notifications';
 import { createOnDeviceAi } from '@/platform/native/onDeviceAi';
 import { permissions } from '@/platform/native/permissions';
@@ -24,6 +25,7 @@ import { secureStorage } from '@/platform/native/secureStorage';
 import { createSessionStatusPublisher } from '@/platform/native/sessionStatus';
 import { sharing } from '@/platform/native/sharing';
 import { createSpeech } from '@/platform/native/speech';
+import { temporaryFiles } from '@/platform/native/temporaryFiles';
 import { createTextRecognition } from '@/platform/native/textRecognition';
 import { createHttpApiClient } from '@/services/api/httpApiClient';
 import type { AppDependencies } from '@/services/dependencies';
@@ -46,6 +48,7 @@ function createProductionDependencies(): AppDependencies {
     files,
     flagStorage: AsyncStorage,
     lifecycle,
+    links,
     network: createNetwork(),
     notifications: createNotifications(),
     onDeviceAi: createOnDeviceAi(),
@@ -56,6 +59,7 @@ function createProductionDependencies(): AppDependencies {
     sessionStatus: createSessionStatusPublisher(),
     sharing,
     speech: createSpeech(),
+    temporaryFiles,
     textRecognition: createTextRecognition(),
   };
 }

@@ -9,6 +9,7 @@ import { createFakeCloudStorage } from './cloudStorage';
 import { createFakeFiles, type PersistFile } from './files';
 import { createFakeKeyValueStorage } from './keyValueStorage';
 import { createFakeLifecycle } from './lifecycle';
+import { createFakeLinks } from './links';
 import { createFakeNetwork } from './network';
 import { addNetworkFaults } from './networkFaults';
 import { createFakeNotifications } from './notifications';
@@ -19,6 +20,7 @@ import { createFakeSessionStatus } from './sessionStatus';
 import { createFakeSharing } from './sharing';
 import { createFakeSpeech } from './speech';
 import type { CreateState } from './state';
+import { createFakeTemporaryFiles } from './temporaryFiles';
 import { createFakeTextRecognition } from './textRecognition';
 
 interface FakeDeviceOptions {
@@ -59,12 +61,14 @@ export function createFakeDevice(options: FakeDeviceOptions) {
     api: addNetworkFaults(api, () => context.network.state.getState().mode),
     billing: createFakeBilling(context),
     cloudStorage: createFakeCloudStorage(context),
+    links: createFakeLinks(),
     notifications: createFakeNotifications(context),
     onDeviceAi: createFakeOnDeviceAi(context),
     screenTime: createFakeScreenTime(context),
     sessionStatus: createFakeSessionStatus(context),
     sharing: createFakeSharing(context),
     speech: createFakeSpeech(context),
+    temporaryFiles: createFakeTemporaryFiles(),
     textRecognition: createFakeTextRecognition(context),
   } satisfies Partial<DeviceDependencies>;
 }

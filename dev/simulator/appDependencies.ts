@@ -28,6 +28,7 @@ device.sharing.state.subscribe(({ lastItem }) => lastItem && downloadFile(lastIt
 const firstOpen = Promise.withResolvers<Database>();
 let latestDatabase: Database | undefined;
 let statementCount = 0;
+let runningStatementCount = 0;
 
 /** Returns the database that the app has open, waiting for its launch if necessary. */
 async function getDatabase(): Promise<Database> {
@@ -46,7 +47,8 @@ export const appDependencies: AppDependencies = {
     latestDatabase = await createDatabase({
       queryRows(statement, params) {
         statementCount++;
-        return connection.queryRows(statement, params);
+        runningStatementCount++;
+        return connection.queryRows(statement, params).finally(() => runningStatementCount--);
       },
     });
     firstOpen.resolve(latestDatabase);
@@ -70,5 +72,12 @@ export async function runSql(statement: string): Promise<unknown[][]> {
 
 // For browser tests, benchmarks and the console.
 Object.assign(globalThis, {
-  hushleaf: { device, openApp, seedLibrary, runSql, getStatementCount: () => statementCount },
+  hushleaf: {
+    device,
+    openApp,
+    seedLibrary,
+    runSql,
+    getStatementCount: () => statementCount,
+    isStatementRunning: () => runningStatementCount > 0,
+  },
 });

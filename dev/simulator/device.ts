@@ -1,3 +1,4 @@
+import { LINK_PREFIX } from '@/platform/links';
 import { createPersistentState, persistFile } from '../browser/storage';
 import { createFakeDevice } from '../fakes/device';
 
@@ -35,9 +36,10 @@ export function showHomeScreen(): void {
 
 /** Launches or foregrounds the app. `path` is the path of a `hushleaf://` link, such as "/session". */
 export function openApp(path?: string): void {
-  if (path) {
-    history.pushState(null, '', path);
-    dispatchEvent(new PopStateEvent('popstate'));
+  const linkPath = path?.replace(/^\/+/, '');
+  if (linkPath !== undefined && !device.links.deliverUrl(LINK_PREFIX + linkPath)) {
+    // In a browser, the URL that launches the app is the page's address.
+    history.replaceState(null, '', `/${linkPath}`);
   }
   device.lifecycle.state.setState({ process: 'foreground' });
 }

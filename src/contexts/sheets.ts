@@ -11,7 +11,12 @@ export type OpenSheet = (sheet: ReactElement, onClose?: () => void) => () => voi
 export const [OpenSheetContext, useOpenSheet] =
   createRequiredContext<OpenSheet>('OpenSheetContext');
 
+/** Closes every sheet and returns true, unless one holds unsaved input or running work. */
+export const [DismissSheetsContext, useDismissSheets] =
+  createRequiredContext<() => boolean>('DismissSheetsContext');
+
 export const [CurrentSheetContext, useCurrentSheet] = createRequiredContext<{
   isClosing: boolean;
   closeSheet(): void;
+  setIsGuarded(isGuarded: boolean): void;
 }>('CurrentSheetContext');

@@ -4,6 +4,7 @@ import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { SessionFrame } from '@/components/sessions/SessionFrame';
 import { SheetHost } from '@/components/ui/SheetHost';
 import { useAppTheme } from '@/contexts/theme';
+import { LinkHandler } from './LinkHandler';
 import { linking } from './linking';
 import { RootNavigator } from './RootNavigator';
 
@@ -32,6 +33,7 @@ export function AppNavigation() {
           <RootNavigator />
         </SessionFrame>
         <BackgroundTasks />
+        <LinkHandler />
       </SheetHost>
     </NavigationContainer>
   );

@@ -27,6 +27,7 @@ import { ShelfBackgroundScreen } from '@/screens/ShelfBackgroundScreen';
 import { SubscriptionScreen } from '@/screens/SubscriptionScreen';
 import { TrendsScreen } from '@/screens/TrendsScreen';
 import { usePreferences } from '@/stores/preferences';
+import { renderBookLayout } from './bookLayout';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -45,10 +46,10 @@ export function RootNavigator() {
           <Stack.Screen name="Book" component={BookScreen} />
           <Stack.Screen name="EditBook" component={EditBookScreen} />
           <Stack.Screen name="Read" component={ReadScreen} />
-          <Stack.Screen name="Notes" component={NotesScreen} />
+          <Stack.Screen name="Notes" component={NotesScreen} layout={renderBookLayout} />
           <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
           <Stack.Screen name="QuoteEditor" component={QuoteEditorScreen} />
-          <Stack.Screen name="AskNotes" component={AskNotesScreen} />
+          <Stack.Screen name="AskNotes" component={AskNotesScreen} layout={renderBookLayout} />
           <Stack.Screen name="Trends" component={TrendsScreen} />
           <Stack.Screen name="FinishedBooks" component={FinishedBooksScreen} />
           <Stack.Screen name="Subscription" component={SubscriptionScreen} />
@@ -64,7 +65,7 @@ export function RootNavigator() {
             <Stack.Screen name="ScanBarcode" component={ScanBarcodeScreen} />
             <Stack.Screen name="SessionSetup" component={SessionSetupScreen} />
             <Stack.Screen name="ActiveSession" component={ActiveSessionScreen} />
-            <Stack.Screen name="QuoteScan" component={QuoteScanScreen} />
+            <Stack.Screen name="QuoteScan" component={QuoteScanScreen} layout={renderBookLayout} />
             <Stack.Screen name="ShareComposer" component={ShareComposerScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
           </Stack.Group>

@@ -9,7 +9,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** Without `shelf`, searches the whole library. */
   Shelf: { shelf?: Shelf; tag?: string };
-  AddBook: undefined;
+  AddBook: { query?: string } | undefined;
   ScanBarcode: undefined;
   ManualEntry: { isbn13?: string; title?: string };
   /** `isDuplicate` means that the reader tried to add this book again. */

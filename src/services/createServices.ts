@@ -24,7 +24,7 @@ export function createServices(device: DeviceDependencies, database: Database) {
   const covers = createCoverService(context);
   const sessions = createSessionService(context);
   const extendedContext = { ...context, covers, sessions };
-  const { clock, configuration, lifecycle, network, permissions, photos, sharing } = device;
+  const { clock, configuration, lifecycle, links, network, permissions, photos, sharing } = device;
 
   return {
     analytics,
@@ -44,7 +44,7 @@ export function createServices(device: DeviceDependencies, database: Database) {
     settings: createSettingService(context),
     stats: createStatsService(context),
     /** Capabilities that screens use with no rule in between. */
-    device: { clock, configuration, lifecycle, network, permissions, photos, sharing },
+    device: { clock, configuration, lifecycle, links, network, permissions, photos, sharing },
     subscribeToChanges: database.subscribe,
   };
 }

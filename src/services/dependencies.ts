@@ -7,6 +7,7 @@ import type { DocumentPicker } from '@/platform/documentPicker';
 import type { FileStore } from '@/platform/files';
 import type { KeyValueStorage } from '@/platform/keyValueStorage';
 import type { Lifecycle } from '@/platform/lifecycle';
+import type { Links } from '@/platform/links';
 import type { Network } from '@/platform/network';
 import type { Notifications } from '@/platform/notifications';
 import type { OnDeviceAi } from '@/platform/onDeviceAi';
@@ -17,6 +18,7 @@ import type { ScreenTime } from '@/platform/screenTime';
 import type { SessionStatusPublisher } from '@/platform/sessionStatus';
 import type { Sharing } from '@/platform/sharing';
 import type { Speech } from '@/platform/speech';
+import type { TemporaryFiles } from '@/platform/temporaryFiles';
 import type { TextRecognition } from '@/platform/textRecognition';
 import type { ApiClient } from './api/apiClient';
 
@@ -36,6 +38,7 @@ export interface DeviceDependencies {
   /** Small values that must be readable without the database. */
   flagStorage: KeyValueStorage;
   lifecycle: Lifecycle;
+  links: Links;
   network: Network;
   notifications: Notifications;
   onDeviceAi: OnDeviceAi;
@@ -47,6 +50,7 @@ export interface DeviceDependencies {
   sessionStatus: SessionStatusPublisher;
   sharing: Sharing;
   speech: Speech;
+  temporaryFiles: TemporaryFiles;
   textRecognition: TextRecognition;
 }
 

@@ -205,9 +205,11 @@ test('a tick renders only the timer and runs no SQL, and a clock set back adds n
 test('double taps and links start one session, and an early end asks first', async ({ app }) => {
   await launchAtSetup(app);
   await app.openLink('/session');
+  await app.pressButton('Close');
   await expect(app.getByRole('heading', 'Library')).toBeVisible();
   await app.openLink('/books/emma/session');
   await expect(app.getByText('Move this book to Reading to start a session.')).toBeVisible();
+  await app.pressButton('Close');
 
   await app.openLink('/books/middlemarch/session');
   await enableBlocking(app);

@@ -1,5 +1,5 @@
 /** The phone's clock starts here, so that no test depends on the date or runs across midnight. */
-const START_TIME = Date.parse('2026-06-15T12:00:00Z');
+export const START_TIME = Date.parse('2026-06-15T12:00:00Z');
 
 /** Drives the dev entry in a Playwright page. Browser tests and benchmarks share it. */
 export function createAppDriver(page, { appUrl, apiUrl }) {

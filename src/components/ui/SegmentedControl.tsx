@@ -59,7 +59,12 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', paddingHorizontal: 4, borderRadius: radii.medium },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: 4,
+    borderRadius: radii.medium,
+  },
   target: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
   segment: {
     flexGrow: 1,

@@ -46,12 +46,13 @@ export function Sheet({ title, subtitle, isTitleCentered, onRequestClose, childr
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const { isClosing, closeSheet } = useCurrentSheet();
+  const { isClosing, closeSheet, setIsGuarded } = useCurrentSheet();
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   const requestClose = onRequestClose ?? closeSheet;
 
+  useEffect(() => setIsGuarded(onRequestClose !== undefined), [onRequestClose, setIsGuarded]);
   useEffect(() => {
     if (isClosing) sheetRef.current?.forceClose();
   }, [isClosing]);

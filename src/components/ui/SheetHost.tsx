@@ -1,7 +1,12 @@
 import { type ReactElement, type ReactNode, useCallback, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { toast } from 'sonner-native';
-import { CurrentSheetContext, type OpenSheet, OpenSheetContext } from '@/contexts/sheets';
+import {
+  CurrentSheetContext,
+  DismissSheetsContext,
+  type OpenSheet,
+  OpenSheetContext,
+} from '@/contexts/sheets';
 import { durationsMs } from '@/theme/metrics';
 
 interface SheetEntry {
@@ -9,19 +14,22 @@ interface SheetEntry {
   element: ReactElement;
   isClosing: boolean;
   closeSheet(): void;
+  setIsGuarded(isGuarded: boolean): void;
 }
 
 /** Renders the stack of open sheets above `children`. Only the top layer is accessible. */
 export function SheetHost({ children }: { children: ReactNode }) {
   const [entries, setEntries] = useState<SheetEntry[]>([]);
   const nextIdRef = useRef(0);
+  const openSheetsRef = useRef(new Set<{ isGuarded: boolean; closeSheet(): void }>());
 
   const openSheet = useCallback<OpenSheet>((element, onClose) => {
     const id = nextIdRef.current++;
-    let isClosed = false;
+    const sheet = { isGuarded: false, closeSheet };
+    const setIsGuarded = (isGuarded: boolean) => void (sheet.isGuarded = isGuarded);
+    openSheetsRef.current.add(sheet);
     function closeSheet() {
-      if (isClosed) return;
-      isClosed = true;
+      if (!openSheetsRef.current.delete(sheet)) return;
       Keyboard.dismiss();
       setEntries((current) =>
         current.map((entry) => (entry.id === id ? { ...entry, isClosing: true } : entry)),
@@ -34,15 +42,25 @@ export function SheetHost({ children }: { children: ReactNode }) {
     }
     Keyboard.dismiss();
     toast.dismiss();
-    setEntries((current) => [...current, { id, element, isClosing: false, closeSheet }]);
+    setEntries((current) => [
+      ...current,
+      { id, element, isClosing: false, closeSheet, setIsGuarded },
+    ]);
     return closeSheet;
+  }, []);
+
+  const dismissSheets = useCallback(() => {
+    const openSheets = [...openSheetsRef.current];
+    if (openSheets.some((sheet) => sheet.isGuarded)) return false;
+    openSheets.forEach((sheet) => sheet.closeSheet());
+    return true;
   }, []);
 
   const topEntry = entries.filter((entry) => !entry.isClosing).pop();
   return (
     <OpenSheetContext value={openSheet}>
       <View aria-hidden={topEntry !== undefined} style={styles.content}>
-        {children}
+        <DismissSheetsContext value={dismissSheets}>{children}</DismissSheetsContext>
       </View>
       {entries.map((entry) => (
         <View

@@ -14,6 +14,9 @@ export const test = baseTest.extend({
       if (!LOCAL_URL_PATTERN.test(request.url())) problems.push(`Request to ${request.url()}`);
     });
 
+    const listProblems = () =>
+      problems.filter((problem) => !expectedErrors.some((pattern) => pattern.test(problem)));
+
     await use({
       ...createAppDriver(page, {
         appUrl: process.env.E2E_APP_URL,
@@ -21,11 +24,10 @@ export const test = baseTest.extend({
       }),
       /** Allows console errors that match `pattern`, such as Chromium's log of an HTTP 429. */
       allowConsoleError: (pattern) => expectedErrors.push(pattern),
+      listProblems,
     });
 
-    expect(
-      problems.filter((problem) => !expectedErrors.some((pattern) => pattern.test(problem))),
-    ).toEqual([]);
+    expect(listProblems()).toEqual([]);
   },
 });
 

@@ -1,0 +1,32 @@
+import type { PathConfigMap } from '@react-navigation/native';
+import type { StackParamList } from './routes';
+
+export const LINK_PATHS = {
+  Onboarding: 'welcome',
+  Tabs: { screens: { Library: '', Stats: 'stats' } },
+  Shelf: 'books',
+  AddBook: 'add',
+  ScanBarcode: 'add/scan',
+  ManualEntry: 'add/manual',
+  Book: 'books/:bookId',
+  EditBook: 'books/:bookId/edit',
+  Read: 'reads/:readId',
+  SessionSetup: 'books/:bookId/session',
+  ActiveSession: 'session',
+  Notes: 'notes',
+  NoteEditor: 'books/:bookId/note',
+  QuoteEditor: 'books/:bookId/quote',
+  QuoteScan: 'books/:bookId/scan',
+  AskNotes: 'ask',
+  Trends: 'stats/trends',
+  FinishedBooks: 'stats/books',
+  ShareComposer: 'stats/share/:year(\\d{4})',
+  Paywall: 'pro',
+  Subscription: 'settings/subscription',
+  ShelfBackground: 'settings/background',
+  Import: 'import',
+  Settings: 'settings',
+  Restore: 'settings/restore/:source(file|cloud)',
+  Privacy: 'settings/privacy',
+  About: 'settings/about',
+} satisfies Required<PathConfigMap<StackParamList>>;
