@@ -14,7 +14,10 @@ export interface PhotoEdit {
 }
 
 export interface Photos {
-  /** Opens the system photo picker. Resolves to null if the reader cancels. */
+  /**
+   * Opens the system photo picker. Resolves to null if the reader cancels.
+   * @throws AppError `photoUnreadable`
+   */
   pickPhoto(): Promise<Photo | null>;
   /** Writes an upright JPEG without metadata to a temporary file. */
   editPhoto(uri: string, edit: PhotoEdit): Promise<Photo>;

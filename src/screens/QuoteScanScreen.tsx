@@ -6,6 +6,7 @@ import { CropStep } from '@/components/quoteScan/CropStep';
 import { DarkAppearance } from '@/components/quoteScan/DarkAppearance';
 import { MarkStep } from '@/components/quoteScan/MarkStep';
 import { FULL_FRAMING } from '@/domain/quoteScan/framing';
+import { useTemporaryFile } from '@/hooks/useTemporaryFile';
 import type { ScreenProps } from '@/navigation/routes';
 import type { Photo } from '@/platform/photos';
 import type { ScannedPage } from '@/services/quoteScan/quoteScanService';
@@ -16,6 +17,8 @@ export function QuoteScanScreen({ navigation, route }: ScreenProps<'QuoteScan'>)
   const [photo, setPhoto] = useState<Photo | null>(null);
   const [framing, setFraming] = useState(FULL_FRAMING);
   const [page, setPage] = useState<ScannedPage | null>(null);
+  useTemporaryFile(photo?.uri);
+  useTemporaryFile(page?.photo.uri);
   const openQuoteEditor = () => navigation.replace('QuoteEditor', { bookId });
 
   // On iOS, swiping back would compete with dragging across the photo.

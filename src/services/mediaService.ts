@@ -11,14 +11,21 @@ export interface MediaService {
   saveBytes(bytes: Uint8Array, extension: string): Promise<string>;
   /** Call after the transaction that removed the last reference has committed. Never rejects. */
   deleteFiles(paths: (string | null)[]): Promise<void>;
+  /** Deletes the output of the recorder, the camera, the photo editor or a picker. Never rejects. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  /** Call at launch, when no screen holds a temporary file. Never rejects. */
+  deleteAllTemporaryFiles(): Promise<void>;
 }
 
 export function createMediaService({
   createId,
   files,
   photos,
-}: Dependencies<'createId' | 'files' | 'photos'>): MediaService {
+  temporaryFiles,
+}: Dependencies<'createId' | 'files' | 'photos' | 'temporaryFiles'>): MediaService {
   const createPath = (extension: string) => `${MEDIA_DIRECTORY}/${createId()}.${extension}`;
+  const deleteTemporaryFile = (uri: string) =>
+    temporaryFiles.deleteFile(uri).catch(() => undefined);
 
   async function saveFile(uri: string, extension: string): Promise<string> {
     const path = createPath(extension);
@@ -28,8 +35,10 @@ export function createMediaService({
 
   return {
     getUri: (path) => files.getUri(path),
-    savePhoto: async (uri, maxSize) =>
-      saveFile((await photos.editPhoto(uri, { maxSize })).uri, 'jpg'),
+    async savePhoto(uri, maxSize) {
+      const resized = await photos.editPhoto(uri, { maxSize });
+      return saveFile(resized.uri, 'jpg').finally(() => deleteTemporaryFile(resized.uri));
+    },
     saveFile,
     async saveBytes(bytes, extension) {
       const path = createPath(extension);
@@ -39,5 +48,7 @@ export function createMediaService({
     async deleteFiles(paths) {
       await Promise.allSettled(paths.map((path) => path && files.deleteFile(path)));
     },
+    deleteTemporaryFile,
+    deleteAllTemporaryFiles: () => temporaryFiles.deleteAllFiles().catch(() => undefined),
   };
 }

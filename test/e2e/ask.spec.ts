@@ -15,6 +15,7 @@ async function launchAsk(app) {
   const book = builder.addBook({ title: 'Jane Eyre' });
   builder.addQuote(book, 'I am a free human being with an independent will.');
   builder.addNote(book, 'Private: my own independence came late.');
+  for (let index = 0; index < 8; index++) builder.addNote(book, `Chapter ${index} is slow.`);
   builder.addNote(book, 'Rochester reads differently at forty.');
   builder.addNote(builder.addBook({ title: 'Walden' }), 'Independence, with laundry done at home.');
   await app.launchApp({ records: builder.records, path: '/ask' });
@@ -83,6 +84,7 @@ test('acceptance check 9: the sixth cloud question of a month shows the limit', 
   const requests = await launchAsk(app);
   await app.pressButton('Summarise my recent notes');
   await app.pressButton('Turn on cloud AI');
+  await expect(app.getByText('Scroll to check all 12 notes')).toBeVisible();
   for (let answerCount = 1; answerCount <= 5; answerCount++) {
     await app.pressButton('Send and ask');
     await expect(app.getByText('Answered by cloud AI')).toHaveCount(answerCount);

@@ -1,5 +1,6 @@
 import { createLibraryBuilder } from '../../dev/sample/libraryBuilder';
 import { expect, test } from './support/fixtures';
+import { countDeletedTemporaryFiles } from './support/temporaryFiles';
 
 async function launchNotes(app, addRecords = () => undefined) {
   const builder = createLibraryBuilder();
@@ -134,4 +135,5 @@ test('a denied microphone leads to the settings, and only Discard loses a record
     .click();
   await expect(playButtons).toHaveCount(2);
   expect(await app.runSql('SELECT count(*) FROM voice_notes')).toEqual([[2]]);
+  await expect.poll(() => countDeletedTemporaryFiles(app)).toBe(3);
 });

@@ -11,6 +11,7 @@ import {
   readPage,
   scanSamplePage,
 } from './support/quoteScanSteps';
+import { countDeletedTemporaryFiles } from './support/temporaryFiles';
 
 const PHRASES = ['we insignificant people', 'no great name', 'unvisited tombs.'];
 
@@ -33,6 +34,14 @@ async function markQuotes(app, phrases) {
     await highlightPhrase(app, phrase);
     await app.pressButton('Mark another');
   }
+}
+
+async function choosePhoto(app, buffer) {
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.pressButton('Choose a photo'),
+  ]);
+  await chooser.setFiles({ name: 'wall.png', mimeType: 'image/png', buffer });
 }
 
 test('highlights, circles, taps and undoes, then saves corrected quotes', async ({ app }) => {
@@ -71,6 +80,8 @@ test('highlights, circles, taps and undoes, then saves corrected quotes', async 
     [highlighted, 838],
     ['Her finely-touched spirit', 837],
   ]);
+  // The captured, upright, cropped and downscaled photos.
+  await expect.poll(() => countDeletedTemporaryFiles(app)).toBe(4);
 
   await app.reloadApp();
   await app.openLink('/notes');
@@ -181,13 +192,10 @@ test('a denied camera, a photo without text and a failure each have a way forwar
   await launchScanner(app, () => setPermissions({ camera: false }));
   await expect(app.getByText('The camera is off for Hushleaf')).toBeVisible();
   await expect(app.getByRole('button', 'Open settings')).toBeVisible();
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.pressButton('Choose a photo'),
-  ]);
+  await choosePhoto(app, Buffer.from('not an image'));
+  await expect(app.getByText(/^This photo can’t be opened/)).toBeVisible();
   const image = sharp({ create: { width: 400, height: 300, channels: 3, background: 'teal' } });
-  const buffer = await image.png().toBuffer();
-  await chooser.setFiles({ name: 'wall.png', mimeType: 'image/png', buffer });
+  await choosePhoto(app, await image.png().toBuffer());
   await app.pressButton('Read the page');
   await expect(app.getByText('No text found')).toBeVisible();
 
@@ -199,4 +207,6 @@ test('a denied camera, a photo without text and a failure each have a way forwar
   await expect(app.getByText(/^The page couldn’t be read/)).toBeVisible();
   await app.pressButton('Type it instead');
   await expect(app.getByRole('textbox', 'Quote')).toBeVisible();
+  // The captured, upright and cropped photos of both attempts.
+  await expect.poll(() => countDeletedTemporaryFiles(app)).toBe(6);
 });

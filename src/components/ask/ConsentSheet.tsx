@@ -7,6 +7,7 @@ import { useCurrentSheet } from '@/contexts/sheets';
 import { useAppTheme } from '@/contexts/theme';
 import type { SelectedNote } from '@/domain/ask/selectedNotes';
 import { joinDetails } from '@/i18n/format';
+import { CheckboxIcon } from '../notes/CheckboxIcon';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -16,7 +17,7 @@ import { Touchable } from '../ui/Touchable';
 import { useUsageText } from './useUsageText';
 
 /** The list scrolls beyond this fraction of the screen's height, so the buttons stay in view. */
-const MAX_LIST_HEIGHT_RATIO = 0.42;
+const MAX_LIST_HEIGHT_RATIO = 0.4;
 
 interface ConsentSheetProps {
   notes: SelectedNote[];
@@ -28,9 +29,10 @@ export function ConsentSheet({ notes, onConfirm }: ConsentSheetProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { closeSheet } = useCurrentSheet();
-  const { height } = useSafeAreaFrame();
+  const maxListHeight = useSafeAreaFrame().height * MAX_LIST_HEIGHT_RATIO;
   const usageText = useUsageText();
   const [approvedNotes, setApprovedNotes] = useState(notes);
+  const [contentHeight, setContentHeight] = useState(0);
 
   const toggleNote = (toggled: SelectedNote) =>
     setApprovedNotes((current) =>
@@ -46,7 +48,8 @@ export function ConsentSheet({ notes, onConfirm }: ConsentSheetProps) {
         <ScrollView
           nestedScrollEnabled
           persistentScrollbar
-          style={{ maxHeight: height * MAX_LIST_HEIGHT_RATIO }}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          style={{ maxHeight: maxListHeight }}
         >
           {notes.map((note, index) => {
             const isApproved = approvedNotes.includes(note);
@@ -58,11 +61,7 @@ export function ConsentSheet({ notes, onConfirm }: ConsentSheetProps) {
                 onPress={() => toggleNote(note)}
                 style={[styles.row, index > 0 && { borderTopWidth: 1, borderColor: colors.border }]}
               >
-                <Icon
-                  name={isApproved ? 'checkbox' : 'square-outline'}
-                  size={24}
-                  color={isApproved ? 'accentText' : 'mutedText'}
-                />
+                <CheckboxIcon isChecked={isApproved} />
                 <View style={styles.texts}>
                   <AppText variant="label">
                     {joinDetails(note.bookTitle, t(`ask.sourceKinds.${note.kind}`))}
@@ -75,6 +74,14 @@ export function ConsentSheet({ notes, onConfirm }: ConsentSheetProps) {
             );
           })}
         </ScrollView>
+        {contentHeight > maxListHeight && (
+          <View style={[styles.scrollHint, { backgroundColor: colors.accentTint }]}>
+            <Icon name="swap-vertical" size={14} color="accentText" />
+            <AppText variant="captionStrong" color="accentText" style={styles.hintText}>
+              {t('ask.consent.scrollHint', { count: notes.length })}
+            </AppText>
+          </View>
+        )}
       </Card>
       <AppText variant="caption" color="mutedText" isCentered>
         {usageText?.remaining}
@@ -98,5 +105,13 @@ const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   row: { flexDirection: 'row', gap: 12, marginHorizontal: 14, paddingVertical: 10 },
   texts: { flex: 1 },
+  scrollHint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: 6,
+  },
+  hintText: { flexShrink: 1 },
   buttons: { gap: 8 },
 });

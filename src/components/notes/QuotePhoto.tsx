@@ -17,6 +17,8 @@ export function QuotePhoto({ path }: { path: string }) {
       accessible
       accessibilityLabel={t('notes.photo')}
       source={{ uri: media.getUri(path) }}
+      // A copy in the disk cache would outlast the quote.
+      cachePolicy="none"
       contentFit="contain"
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       onError={() => setAspectRatio(null)}

@@ -62,7 +62,7 @@ export function VoicePlayer({ voiceNote }: { voiceNote: VoiceNote }) {
       <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           tabIndex={0}
           aria-label={t('notes.position')}
           aria-valuemin={0}

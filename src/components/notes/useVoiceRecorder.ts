@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@/domain/localDate';
 import { MAX_RECORDING_MINUTES, type Recording, toInputLevel } from '@/domain/notes/recording';
 import { useAction } from '@/hooks/useAction';
 import { useLifecycleEvent } from '@/hooks/useLifecycleEvent';
+import { useTemporaryFile } from '@/hooks/useTemporaryFile';
 import { takeAudioFocus } from './useVoicePlayback';
 
 const METER_INTERVAL_MS = 100;
@@ -36,6 +37,8 @@ export function useVoiceRecorder(saveRecording: (recording: Recording) => Promis
   });
   const levelsRef = useRef<number[]>([]);
   const resultRef = useRef<Promise<Recording>>(null);
+  const [recordedUri, setRecordedUri] = useState<string | null>(null);
+  useTemporaryFile(recordedUri);
   const isActive = state === 'recording' || state === 'paused';
 
   const { run: start } = useAction(
@@ -62,6 +65,7 @@ export function useVoiceRecorder(saveRecording: (recording: Recording) => Promis
     const durationMs = Math.max(meter.durationMs, recorder.getStatus().durationMillis);
     await recorder.stop();
     const { uri } = recorder;
+    setRecordedUri(uri);
     await setAudioModeAsync({ allowsRecording: false }).catch(() => undefined);
     if (!uri) throw new Error('AudioRecorder.uri is empty after stop()');
     return { uri, durationMs, levels: levelsRef.current };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentSheet } from '@/contexts/sheets';
 import type { MarkedQuote } from '@/domain/quoteScan/marking';
-import { Icon } from '../ui/Icon';
+import { CheckboxIcon } from '../notes/CheckboxIcon';
 import { PushButton } from '../ui/PushButton';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
@@ -45,13 +45,7 @@ export function ChooseQuotesSheet({ quotes, maxCount, onConfirm }: ChooseQuotesS
               aria-checked={isChosen}
               label={quote.text}
               onPress={() => toggleQuote(quote)}
-              accessory={
-                <Icon
-                  name={isChosen ? 'checkbox' : 'square-outline'}
-                  size={24}
-                  color={isChosen ? 'accentText' : 'mutedText'}
-                />
-              }
+              accessory={<CheckboxIcon isChecked={isChosen} />}
             />
           );
         })}

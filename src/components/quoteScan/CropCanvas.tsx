@@ -70,6 +70,7 @@ function CropEditor({ photo, framing, onChangeCrop, view }: CropCanvasProps & { 
           <Image
             accessibilityLabel=""
             source={{ uri: photo.uri }}
+            cachePolicy="none"
             style={{ width: photo.width * scale, height: photo.height * scale }}
           />
         </View>

@@ -25,7 +25,7 @@ export function CropHandle({ edge, frame, fraction, onStep }: CropHandleProps) {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t(`quoteScan.crop.edges.${edge}`)}
       aria-valuemin={0}
       aria-valuemax={100}

@@ -19,7 +19,6 @@ interface CropStepProps {
   photo: Photo;
   framing: Framing;
   onChangeFraming(framing: Framing): void;
-  /** Called with a page that has at least one word. */
   onScan(page: ScannedPage): void;
   onRetake(): void;
   onTypeInstead(): void;
@@ -40,7 +39,7 @@ export function CropStep({
     async () => {
       setNotice(undefined);
       const page = await quoteScan.scanPage(photo, framing);
-      if (page.layout.words.length > 0) return onScan(page);
+      if (page) return onScan(page);
       setNotice({
         title: t('quoteScan.crop.noTextTitle'),
         message: t('quoteScan.crop.noTextMessage'),

@@ -8,7 +8,7 @@ import { Touchable } from '../ui/Touchable';
 
 interface MarkedQuoteCardProps {
   quote: QuoteContent;
-  /** Whether the next mark extends this quote. Its bar has the colour of its mark. */
+  /** Whether the next mark extends this quote. Its bar has the color of its mark. */
   isOpen: boolean;
   onPress(): void;
 }

@@ -19,7 +19,7 @@ interface WordLayerProps {
   marking: MarkingState;
 }
 
-/** The recognised words and finished marks, which do not change during a gesture. */
+/** The recognized words and finished marks, which do not change during a gesture. */
 const WordLayer = memo(function WordLayer({ layout, marking }: WordLayerProps) {
   const { words } = layout;
   const { quotes, openQuoteId, anchorIndex } = marking;
@@ -81,6 +81,7 @@ export function MarkingCanvas({
           <Image
             accessibilityLabel=""
             source={{ uri: photo.uri }}
+            cachePolicy="none"
             allowDownscaling={false}
             style={StyleSheet.absoluteFill}
           />

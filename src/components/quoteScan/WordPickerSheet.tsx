@@ -54,15 +54,15 @@ export function WordPickerSheet({ layout, dispatch }: WordPickerSheetProps) {
               onPress={() => selectWord(index)}
               style={({ pressed }) => [
                 styles.word,
-                {
-                  backgroundColor:
-                    pressed || index === anchorIndex
-                      ? colors.accentSolid
-                      : colors.controlBackground,
-                },
+                { backgroundColor: pressed ? colors.accentTint : colors.controlBackground },
+                index === anchorIndex && { backgroundColor: colors.accentSolid },
               ]}
             >
-              <AppText variant="paragraph" isCentered>
+              <AppText
+                variant="paragraph"
+                color={index === anchorIndex ? 'onAccent' : 'text'}
+                isCentered
+              >
                 {text}
               </AppText>
             </Pressable>

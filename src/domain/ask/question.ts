@@ -29,16 +29,16 @@ const FRAMING_WORDS = createWordSet(`
  * contain them come first.
  */
 const BROAD_WORDS = createWordSet(`
-  actually advice always argument arguments author away back bad best better big biggest character
-  characters common connect connections dislike disliked enjoy enjoyed example examples favorite
-  favorites favourite favourites feel felt first good happen happened happens help idea ideas
-  important impression impressions insight insights interesting key knew know last learn learned
-  learnt lesson lessons like liked line lines look looking main may mean means memorable month need
-  next often opinion people plot point points quiz reading recall recommend recur recurring remember
-  see share someone somewhere stand stands stood story struck surprised takeaway takeaways talk talks
-  theme themes thinking time tip tips today topics use useful want way ways week well will worst
-  worth writing year yesterday
-  english french german italian spanish`);
+  actually advice always argument arguments author away back bad best better big biggest bit bits
+  change changed changes character characters common connect connections dislike disliked english
+  enjoy enjoyed example examples favorite favorites favourite favourites feel felt first french
+  german getting good happen happened happens help idea ideas important impression impressions
+  insight insights interesting italian key knew know last learn learned learnt lesson lessons like
+  liked line lines look looking main may mean means memorable month need next often opinion part
+  parts people plot point points quiz reading recall recommend recur recurring remember see share
+  someone somewhere spanish stand stands stood story struck surprised takeaway takeaways talk
+  talks theme themes thinking time times tip tips today topics use useful want way ways week well
+  will worst worth writing year yesterday`);
 
 const OVERVIEW_INTENT_PATTERN =
   /\b(summar|recap|overview|gist|takeaway|themes|patterns|favou?rite|book club|(my|these) (notes|quotes|highlights)|(this|the) (book|novel))/i;

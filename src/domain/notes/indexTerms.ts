@@ -39,7 +39,7 @@ function stripEnglishSuffixes(word: string): string {
     .replace(/([bt])res?$/, '$1er');
   return stemmer(americanSpelling)
     .replace(/iz$/, 'is')
-    .replace(/^(.{4,})(?:ship|hood|dom|li)$/, '$1')
+    .replace(/^(.{4,})(?:ship|hood|dom|less|li)$/, '$1')
     .replace(/^(.{3,}i)e(?:r|st)$/, '$1');
 }
 

@@ -59,6 +59,8 @@ export const ask = {
     title_other: 'Send {{count, number}} notes to cloud AI?',
     message:
       'Only your question and the notes ticked below, with their book titles, leave this phone.',
+    scrollHint_one: 'Scroll to read the whole note',
+    scrollHint_other: 'Scroll to check all {{count, number}} notes',
     confirm: 'Send and ask',
   },
 };

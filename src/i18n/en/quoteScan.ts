@@ -60,7 +60,7 @@ export const quoteScan = {
 };
 
 export const quoteScanErrors = {
-  scanPhotoUnreadable: 'This photo can’t be opened. Take a new one or choose another.',
+  photoUnreadable: 'This photo can’t be opened. Take a new one or choose another.',
   scanFailed: 'The page couldn’t be read this time. Try again, or retake the photo.',
   scanQuoteEmpty: 'Mark some words before saving.',
   scanLimitReached:

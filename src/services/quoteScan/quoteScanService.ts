@@ -42,6 +42,18 @@ export function createQuoteScanService({
 }: Dependencies<
   'analytics' | 'clock' | 'createId' | 'database' | 'media' | 'photos' | 'textRecognition'
 >) {
+  /** Deletes the temporary file of `photo` unless the result refers to it. */
+  async function recognizePage(photo: Photo): Promise<ScannedPage | null> {
+    let page: ScannedPage | null = null;
+    try {
+      const layout = buildPageLayout(await textRecognition.recognizeText(photo.uri));
+      if (layout.words.length > 0) page = { photo, layout };
+      return page;
+    } finally {
+      if (!page) await media.deleteTemporaryFile(photo.uri);
+    }
+  }
+
   function insertCountedQuotes(bookId: string, photoUri: string, quotes: QuoteContent[]) {
     return database.write(async (executor) => {
       const now = clock.now();
@@ -78,21 +90,25 @@ export function createQuoteScanService({
         async (executor) => (await readUsage(executor, toLocalDate(clock.now()))).remainingCount,
       ),
 
-    /** Returns an upright copy, whose size, unlike the original's, is independent of EXIF data. */
+    /**
+     * Replaces a captured photo with an upright temporary copy, whose size is independent of EXIF
+     * data. The captured file is deleted, also on failure.
+     */
     preparePhoto: ({ uri }: Photo): Promise<Photo> =>
-      photos.editPhoto(uri, { maxSize: MAX_PHOTO_SIZES.cropping }).catch((cause: unknown) => {
-        throw new AppError('scanPhotoUnreadable', {}, { cause });
-      }),
+      photos
+        .editPhoto(uri, { maxSize: MAX_PHOTO_SIZES.cropping })
+        .catch((cause) => Promise.reject(new AppError('photoUnreadable', {}, { cause })))
+        .finally(() => media.deleteTemporaryFile(uri)),
 
-    /** Crops and rotates `source`, and recognizes the result. The layout can have no words. */
-    async scanPage(source: Photo, framing: Framing): Promise<ScannedPage> {
+    /** Crops and rotates `source`, and recognizes the result. Returns null if it has no words. */
+    async scanPage(source: Photo, framing: Framing): Promise<ScannedPage | null> {
       try {
         const photo = await photos.editPhoto(source.uri, {
           rotationDegrees: framing.rotationDegrees,
           crop: toPixelCrop(source, framing),
           maxSize: MAX_PHOTO_SIZES.recognition,
         });
-        return { photo, layout: buildPageLayout(await textRecognition.recognizeText(photo.uri)) };
+        return await recognizePage(photo);
       } catch (cause) {
         throw new AppError('scanFailed', {}, { cause });
       }

@@ -159,6 +159,7 @@ describe('note selection', () => {
         ['How can I sleep better?', ['coffee', 'slept']],
         ['What did I note about education?', ['cried', 'losses']],
         ['What did I note about time?', ['hope']],
+        ['How many times was it hopeless?', ['hope']],
         ['Omens of hope?', ['colour', 'hope']],
         ['Help me remember the coffee rule', ['coffee']],
         ['Compare hope in The Help and Good Omens', ['apology', 'colour', 'hope']],
