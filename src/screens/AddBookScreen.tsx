@@ -15,10 +15,10 @@ import { GUTTER } from '@/theme/metrics';
 
 const SEARCH_DELAY_MS = 300;
 
-export function AddBookScreen({ navigation }: ScreenProps<'AddBook'>) {
+export function AddBookScreen({ navigation, route }: ScreenProps<'AddBook'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(route.params?.query ?? '');
   const searchText = useDebouncedText(text, SEARCH_DELAY_MS);
   const scrollRef = useRef<ScrollView>(null);
 

@@ -108,6 +108,13 @@ test('a shelf is sorted and filtered, and the whole library is searched', async 
   await expect(app.getByText('Dracula')).toHaveCount(0);
   await app.screen.getByRole('button', { name: /^Villette.*Reading$/ }).click();
   await expect(app.page).toHaveURL(new RegExp(`/books/${villette.id}$`));
+
+  await test.step('a search with no match continues in the catalogue', async () => {
+    await app.pressButton('Back');
+    await app.getByRole('searchbox', 'Search by title or author').fill('persuasion');
+    await app.pressButton('Add a book');
+    await expect(app.getByRole('button', 'Add Persuasion by Jane Austen')).toBeVisible();
+  });
 });
 
 test('long shelves load page by page, draw only nearby spines and follow changes', async ({

@@ -6,6 +6,7 @@ import { useServices } from '@/contexts/services';
 import { useCurrentSheet, useOpenSheet } from '@/contexts/sheets';
 import type { Book } from '@/domain/books/book';
 import { useAction } from '@/hooks/useAction';
+import { useTemporaryFile } from '@/hooks/useTemporaryFile';
 import { BookCover } from '../books/BookCover';
 import { CameraCapture } from '../camera/CameraCapture';
 import { Chip } from '../ui/Chip';
@@ -44,6 +45,7 @@ export function CoverField({ book, coverUri, onChange }: CoverFieldProps) {
   const { t } = useTranslation();
   const { photos } = useServices().device;
   const openSheet = useOpenSheet();
+  useTemporaryFile(coverUri);
   const picker = useAction(async () => {
     const photo = await photos.pickPhoto();
     if (photo) onChange(photo.uri);
@@ -74,7 +76,12 @@ export function CoverField({ book, coverUri, onChange }: CoverFieldProps) {
       onPress={() => openSheet(<MenuSheet title={t('reads.cover.change')} items={items} />)}
     >
       {coverUri ? (
-        <Image source={{ uri: coverUri }} accessibilityLabel="" style={styles.preview} />
+        <Image
+          source={{ uri: coverUri }}
+          accessibilityLabel=""
+          cachePolicy="none"
+          style={styles.preview}
+        />
       ) : (
         <BookCover
           book={coverUri === null ? { title: book.title, authors: book.authors } : book}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { BookFilter } from '@/domain/books/bookFilter';
+import { defaultShelfStore } from '@/stores/defaultShelf';
 import { GUTTER } from '@/theme/metrics';
 import { MessageView } from '../ui/MessageView';
 import { PushButton } from '../ui/PushButton';
@@ -18,6 +19,12 @@ export function NoBooksView({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cause = listSelectedOptions(filter).length > 0 ? 'filters' : filter.text ? 'text' : 'shelf';
+
+  function openAddBook() {
+    if (filter.shelf) defaultShelfStore.setState({ shelf: filter.shelf });
+    navigation.navigate('AddBook', { query: filter.text });
+  }
+
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       <MessageView
@@ -36,7 +43,7 @@ export function NoBooksView({
             variant="secondary"
             icon="add"
             label={t('library.addBook')}
-            onPress={() => navigation.navigate('AddBook')}
+            onPress={openAddBook}
           />
         )}
       </MessageView>
