@@ -4,16 +4,21 @@ import type { Period, PeriodUnit } from '@/domain/stats/periods';
 import type { Metric } from '@/domain/stats/totals';
 import { formatDate, formatMinutes, formatNumber } from './format';
 
+function formatDuration(durationMs: number): string {
+  const isUnderMinute = durationMs > 0 && durationMs < MINUTE_MS;
+  return isUnderMinute ? t('stats.underMinute') : formatMinutes(durationMs / MINUTE_MS);
+}
+
 /** Formats a total with its unit: "1,040 pages", "2 h 5 min" or "3 books". */
 export function formatMetric(metric: Metric, value: number): string {
-  if (metric === 'readMs') return formatMinutes(value / MINUTE_MS);
+  if (metric === 'readMs') return formatDuration(value);
   return t(metric === 'pageCount' ? 'common.pageCount' : 'common.bookCount', { count: value });
 }
 
 /** Formats a total for a tile or an axis: "1,040", "45 min", "2.5 h" or "164 h". */
 export function formatShortMetric(metric: Metric, value: number): string {
   if (metric !== 'readMs') return formatNumber(value);
-  if (value < HOUR_MS) return formatMinutes(value / MINUTE_MS);
+  if (value < HOUR_MS) return formatDuration(value);
   const stepsPerHour = value < 10 * HOUR_MS ? 10 : 1;
   return t('common.hours', { hours: Math.floor((value * stepsPerHour) / HOUR_MS) / stepsPerHour });
 }

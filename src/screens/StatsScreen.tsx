@@ -9,6 +9,7 @@ import { TagCard } from '@/components/stats/TagCard';
 import { TotalTiles } from '@/components/stats/TotalTiles';
 import { TrendsCard } from '@/components/stats/TrendsCard';
 import { YearButton } from '@/components/stats/YearButton';
+import { YearInReviewRow } from '@/components/stats/YearInReviewRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { RoundButton } from '@/components/ui/RoundButton';
 import { Screen } from '@/components/ui/Screen';
@@ -58,6 +59,9 @@ export function StatsScreen() {
           <Fragment key={stats.year}>
             <GoalCard stats={stats} />
             <TotalTiles stats={stats} />
+            {stats.reviewBookCount > 0 && (
+              <YearInReviewRow year={stats.year - 1} finishedCount={stats.reviewBookCount} />
+            )}
             <MonthlyCard months={stats.months} />
             <TagCard year={stats.year} />
             <TrendsCard />

@@ -118,6 +118,60 @@ test('the goal is set per year in Stats or Settings, and the screen follows the 
   await expect(app.getByText('Longest: 2 days')).toBeVisible();
 });
 
+test('in January, reads that span New Year are split by date and last year is offered', async ({
+  app,
+}) => {
+  const { addBook, addRead, addProgress, addSession, records } = createLibraryBuilder();
+  const emma = addBook({
+    title: 'Emma',
+    shelf: 'finished',
+    pageCount: 400,
+    audioMinutes: 900,
+    tags: ['classics'],
+  });
+  addRead(emma, { status: 'finished', finishedAt: '2026-03-01', rating: 4 });
+  const reread = addRead(emma, {
+    status: 'finished',
+    finishedAt: '2027-01-02',
+    rating: 9,
+    startPosition: 50,
+  });
+  addSession(reread, { date: '2026-12-30', minutes: 40, endPosition: 200 });
+  addSession(reread, {
+    date: '2027-01-01',
+    startedOn: '2026-12-31',
+    minutes: 30,
+    endPosition: 280,
+  });
+  const audioRead = addRead(emma, {
+    status: 'finished',
+    finishedAt: '2027-01-04',
+    rating: 6,
+    format: 'audio',
+  });
+  addProgress(audioRead, '2027-01-03', 45);
+  const abandonedRead = addRead(addBook({ title: 'Ulysses', pageCount: 700 }), {
+    status: 'abandoned',
+    abandonedAt: '2027-01-05',
+  });
+  addSession(abandonedRead, { date: '2027-01-04', minutes: 15, endPosition: 25 });
+  addSession(abandonedRead, { date: '2027-01-05', minutes: 59 / 60 });
+  await app.launchApp({ records, now: Date.parse('2027-01-05T18:00Z'), path: '/stats' });
+
+  await expect(app.getByRole('button', '2 books finished in 2027')).toBeVisible();
+  // 80 logged + 120 unlogged + 25 abandoned pages; 30 + 45 + 15 minutes and 59 seconds.
+  for (const name of ['Pages: 225', 'Time: 1.5 h', 'Average rating: 3.8'])
+    await expect(app.getByRole('group', name)).toBeVisible();
+  for (const text of ['2-day streak', 'Read today to keep it', 'Longest: 3 days'])
+    await expect(app.getByText(text)).toBeVisible();
+  await expect(app.getByRole('button', 'classics: 2 books')).toBeVisible();
+  await app.getByRole('slider', 'Reading by day').press('ArrowRight');
+  await expectChartValue(app, 'Reading by day', /5 January: <1 min$/);
+
+  await app.pressButton(/^Your 2026 in books/);
+  await expect(app.getByRole('img', /My 2026 in books: 1 book · 550 pages$/)).toBeVisible();
+});
+
 test('trends are locked for free readers and open after subscribing', async ({ app }) => {
   await app.launchApp({ records: buildLibrary(), path: '/stats/trends' });
   await expect(app.getByText('Trends come with Pro')).toBeVisible();

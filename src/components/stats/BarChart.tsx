@@ -49,7 +49,7 @@ export function BarChart({
   ...props
 }: BarChartProps) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
+  const { colors, isDark } = useAppTheme();
   const width = useChartWidth();
   const values = bars.map((bar) => bar.value);
   const maxValue = Math.max(...values);
@@ -111,7 +111,7 @@ export function BarChart({
                     ? colors.accentText
                     : colors.accentFill
               }
-              fillOpacity={isSelected ? 1 : 0.6}
+              fillOpacity={isSelected ? 1 : isDark ? 0.85 : 0.6}
             />
             {(bars.length - 1 - index) % tickInterval === 0 && (
               <SvgText

@@ -12,6 +12,7 @@ import {
 } from '@/domain/stats/calendarLayout';
 import { getIntensity } from '@/domain/stats/chartScale';
 import { addUnits } from '@/domain/stats/periods';
+import { useFirstWeekday } from '@/hooks/useFirstWeekday';
 import { useToday } from '@/hooks/useToday';
 import { formatDate, joinDetails } from '@/i18n/format';
 import { formatMetric, formatMonth } from '@/i18n/statsLabels';
@@ -25,8 +26,10 @@ const WEEKDAY_WIDTH = 16;
 const MONTH_HEIGHT = 26;
 const CELL_GAP = 2;
 const CELL_RADIUS = 2;
-const LABELED_ROWS = [0, 2, 4, 6];
-const INTENSITY_OPACITIES = [0.75, 0.28, 0.5, 0.74, 1];
+/** Monday, Wednesday and Friday, whose initials are unambiguous. */
+const LABELED_WEEKDAYS = [1, 3, 5];
+const INTENSITY_OPACITIES = [1, 0.28, 0.5, 0.74, 1];
+const FUTURE_OPACITY = 0.4;
 
 type CalendarProps = Pick<YearStats, 'year' | 'days'>;
 
@@ -58,12 +61,17 @@ function useIntensityShades() {
   }));
 }
 
-/** Draws all days of one intensity as one path, so the year takes five shapes and not 365. */
-const CalendarGrid = memo(function CalendarGrid({ year, days }: CalendarProps) {
+/** Draws all days of one intensity as one path, so the year takes six shapes and not 365. */
+const CalendarGrid = memo(function CalendarGrid({
+  year,
+  days,
+  lastIndex,
+}: CalendarProps & { lastIndex: number }) {
   const { colors } = useAppTheme();
   const { width, cellSize, getOrigin } = useCalendarGeometry();
-  const shades = useIntensityShades();
-  const layout = createCalendarLayout(year);
+  const shades = [...useIntensityShades(), { color: colors.border, opacity: FUTURE_OPACITY }];
+  const firstWeekday = useFirstWeekday();
+  const layout = createCalendarLayout(year, firstWeekday);
   const daysByIndex = new Map(days.map((day) => [layout.getDateIndex(day.date), day]));
 
   const side = (cellSize - 2 * CELL_RADIUS).toFixed(2);
@@ -73,17 +81,18 @@ const CalendarGrid = memo(function CalendarGrid({ year, days }: CalendarProps) {
   const paths = shades.map(() => '');
   for (let index = 0; index < layout.dayCount; index++) {
     const { x, y } = getOrigin(layout.getCell(index));
-    paths[getIntensity(daysByIndex.get(index))] +=
-      `M${(x + CELL_RADIUS).toFixed(2)} ${y.toFixed(2)}${outline}`;
+    const shadeIndex = index > lastIndex ? shades.length - 1 : getIntensity(daysByIndex.get(index));
+    paths[shadeIndex] += `M${(x + CELL_RADIUS).toFixed(2)} ${y.toFixed(2)}${outline}`;
   }
 
   const monthLabels = Array.from({ length: 12 }, (_, month) => {
-    // The 7th lies in the month's first week that starts within it.
-    const date = addUnits(layout.getDate(6), 'month', month);
+    // The 7th lies in the first week that starts within the month. January has the first column.
+    const date = addUnits(layout.getDate(month === 0 ? 0 : 6), 'month', month);
     const { x, y } = getOrigin({ ...layout.getCell(layout.getDateIndex(date)), row: 0 });
     return { x: Math.min(x, width - 20), y: y - 5, text: formatMonth(date, 'short') };
   });
-  const weekdayLabels = LABELED_ROWS.flatMap((row) => {
+  const weekdayLabels = LABELED_WEEKDAYS.flatMap((weekday) => {
+    const row = (weekday - firstWeekday + 7) % 7;
     const date = layout.getDate(layout.getCellIndex({ band: 1, column: 0, row }));
     const text = formatDate(date, { weekday: 'narrow' });
     return CALENDAR_BANDS.map((band) => ({
@@ -95,9 +104,9 @@ const CalendarGrid = memo(function CalendarGrid({ year, days }: CalendarProps) {
 
   return (
     <>
-      {shades.map(({ color, opacity }, intensity) =>
-        paths[intensity] ? (
-          <Path key={intensity} d={paths[intensity]} fill={color} fillOpacity={opacity} />
+      {shades.map(({ color, opacity }, index) =>
+        paths[index] ? (
+          <Path key={index} d={paths[index]} fill={color} fillOpacity={opacity} />
         ) : null,
       )}
       {[...monthLabels, ...weekdayLabels].map(({ text, ...position }, index) => (
@@ -132,8 +141,15 @@ export function CalendarCard({ year, days }: CalendarProps) {
   const today = useToday();
   const { width, height, cellSize, getOrigin, getCellAt } = useCalendarGeometry();
   const [chosenIndex, setChosenIndex] = useState<number>();
-  const layout = createCalendarLayout(year);
-  const selectedIndex = clamp(chosenIndex ?? layout.getDateIndex(today), 0, layout.dayCount - 1);
+  const layout = createCalendarLayout(year, useFirstWeekday());
+  const todayIndex = clamp(layout.getDateIndex(today), 0, layout.dayCount - 1);
+  // After westward travel, the last reading day can be tomorrow.
+  const lastReadingDay = days.at(-1);
+  const lastIndex = Math.max(
+    todayIndex,
+    lastReadingDay ? layout.getDateIndex(lastReadingDay.date) : 0,
+  );
+  const selectedIndex = Math.min(chosenIndex ?? todayIndex, lastIndex);
   const date = layout.getDate(selectedIndex);
   const dateText = formatDate(date, { weekday: 'short', day: 'numeric', month: 'long' });
   const day = days.find((candidate) => candidate.date === date);
@@ -154,14 +170,14 @@ export function CalendarCard({ year, days }: CalendarProps) {
     >
       <ChartSlider
         label={t('stats.calendar.chart')}
-        itemCount={layout.dayCount}
+        itemCount={lastIndex + 1}
         selectedIndex={selectedIndex}
         valueText={t('stats.labeledValue', { label: dateText, value: summary })}
         getIndexAt={(point) => layout.getCellIndex(getCellAt(point))}
         onSelect={setChosenIndex}
       >
         <Svg aria-hidden width={width} height={height}>
-          <CalendarGrid year={year} days={days} />
+          <CalendarGrid year={year} days={days} lastIndex={lastIndex} />
           <Rect
             {...getOrigin(layout.getCell(selectedIndex))}
             width={cellSize}

@@ -69,29 +69,38 @@ export function TrendCharts({ unit, periods, comparisons }: Trend) {
           onPress={() => setChosenIndex(index + 1)}
         />
       </View>
-      {METRICS.map((metric) => (
-        <ChartCard
-          key={metric}
-          title={t(`stats.metrics.${metric}`)}
-          accessory={
-            <ChangeLabel metric={metric} value={period[metric]} baseline={comparison[metric]} />
-          }
-        >
-          <AppText variant="heading">{formatMetric(metric, period[metric])}</AppText>
-          <AppText variant="caption" color="mutedText" style={styles.comparison}>
-            {t(`stats.trends.${isCurrent ? 'comparedToDate' : 'compared'}.${unit}`, {
-              value: formatMetric(metric, comparison[metric]),
-            })}
-          </AppText>
-          <PeriodChart
-            metric={metric}
-            unit={unit}
-            periods={periods}
-            selectedIndex={index}
-            onSelect={setChosenIndex}
-          />
-        </ChartCard>
-      ))}
+      {METRICS.map((metric) => {
+        const hasData = [comparison, ...periods].some((totals) => totals[metric] > 0);
+        return (
+          <ChartCard
+            key={metric}
+            title={t(`stats.metrics.${metric}`)}
+            accessory={
+              hasData && (
+                <ChangeLabel metric={metric} value={period[metric]} baseline={comparison[metric]} />
+              )
+            }
+          >
+            {hasData && (
+              <>
+                <AppText variant="heading">{formatMetric(metric, period[metric])}</AppText>
+                <AppText variant="caption" color="mutedText" style={styles.comparison}>
+                  {t(`stats.trends.${isCurrent ? 'comparedToDate' : 'compared'}.${unit}`, {
+                    value: formatMetric(metric, comparison[metric]),
+                  })}
+                </AppText>
+              </>
+            )}
+            <PeriodChart
+              metric={metric}
+              unit={unit}
+              periods={periods}
+              selectedIndex={index}
+              onSelect={setChosenIndex}
+            />
+          </ChartCard>
+        );
+      })}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { addDays, countDaysBetween, type LocalDate } from '../localDate';
-import { getWeekdayIndex, getYearPeriod } from './periods';
+import { type FirstWeekday, getWeekdayIndex, getYearPeriod } from './periods';
 
 /** A year touches at most 54 weeks, which the calendar draws as two bands of 27 columns. */
 export const CALENDAR_BANDS = [0, 1];
@@ -8,14 +8,14 @@ export const WEEKS_PER_BAND = 27;
 export interface CalendarCell {
   band: number;
   column: number;
-  /** 0 is Monday. */
+  /** The day's index in its week. */
   row: number;
 }
 
 /** Converts between the dates of `year`, their zero-based indexes and their calendar cells. */
-export function createCalendarLayout(year: number) {
+export function createCalendarLayout(year: number, firstWeekday: FirstWeekday) {
   const { start, end } = getYearPeriod(year);
-  const firstRow = getWeekdayIndex(start);
+  const firstRow = getWeekdayIndex(start, firstWeekday);
   return {
     dayCount: countDaysBetween(start, end) + 1,
     getDate: (index: number) => addDays(start, index),

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../localDate';
 import type { Metric, Totals } from './totals';
 
-const ROUND_MULTIPLIERS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
+const ROUND_MULTIPLIERS = [1, 1.2, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 
 function roundUpStep(value: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(Math.max(1, value)));

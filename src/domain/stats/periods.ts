@@ -1,5 +1,9 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc';
 import { addDays, getYear, type LocalDate } from '../localDate';
 import { clamp } from '../numbers';
+
+dayjs.extend(utc);
 
 export const PERIOD_UNITS = ['week', 'month', 'year'] as const;
 export type PeriodUnit = (typeof PERIOD_UNITS)[number];
@@ -10,30 +14,32 @@ export interface Period {
   end: LocalDate;
 }
 
-/** Returns 0 for Monday to 6 for Sunday. */
-export function getWeekdayIndex(date: LocalDate): number {
-  return (new Date(date).getUTCDay() + 6) % 7;
+/** The day on which a week starts: 0 for Sunday to 6 for Saturday. */
+export type FirstWeekday = number;
+
+const toDate = (day: Dayjs): LocalDate => day.format('YYYY-MM-DD');
+
+/** Returns the index of `date` in its week, from 0 to 6. */
+export function getWeekdayIndex(date: LocalDate, firstWeekday: FirstWeekday): number {
+  return (dayjs.utc(date).day() - firstWeekday + 7) % 7;
 }
 
 /** Moves `date` by `count` units. A day that the target month lacks becomes its last day. */
 export function addUnits(date: LocalDate, unit: PeriodUnit, count: number): LocalDate {
-  if (unit === 'week') return addDays(date, 7 * count);
-  const target = new Date(date);
-  const dayOfMonth = target.getUTCDate();
-  // Day 0 is the last day of the month before.
-  target.setUTCMonth(target.getUTCMonth() + count * (unit === 'year' ? 12 : 1) + 1, 0);
-  target.setUTCDate(Math.min(dayOfMonth, target.getUTCDate()));
-  return target.toISOString().slice(0, 10);
+  return toDate(dayjs.utc(date).add(count, unit));
 }
 
-/** Returns the week (Monday to Sunday), month or year that contains `date`. */
-export function getPeriod(date: LocalDate, unit: PeriodUnit): Period {
-  const start = {
-    week: addDays(date, -getWeekdayIndex(date)),
-    month: `${date.slice(0, 7)}-01`,
-    year: `${date.slice(0, 4)}-01-01`,
-  }[unit];
+function createPeriod(start: LocalDate, unit: PeriodUnit): Period {
   return { start, end: addDays(addUnits(start, unit, 1), -1) };
+}
+
+/** Returns the week, month or year that contains `date`. */
+export function getPeriod(date: LocalDate, unit: PeriodUnit, firstWeekday: FirstWeekday): Period {
+  const start =
+    unit === 'week'
+      ? addDays(date, -getWeekdayIndex(date, firstWeekday))
+      : toDate(dayjs.utc(date).startOf(unit));
+  return createPeriod(start, unit);
 }
 
 export function getYearPeriod(year: number): Period {
@@ -41,10 +47,10 @@ export function getYearPeriod(year: number): Period {
   return { start: `${digits}-01-01`, end: `${digits}-12-31` };
 }
 
-/** Lists `count` consecutive periods, oldest first, of which the last contains `lastDate`. */
-export function listPeriods(lastDate: LocalDate, unit: PeriodUnit, count: number): Period[] {
+/** Lists `count` consecutive periods, of which the first begins on `start`. */
+export function listPeriods(start: LocalDate, unit: PeriodUnit, count: number): Period[] {
   return Array.from({ length: count }, (_, index) =>
-    getPeriod(addUnits(lastDate, unit, index + 1 - count), unit),
+    createPeriod(addUnits(start, unit, index), unit),
   );
 }
 
@@ -52,10 +58,13 @@ const TREND_PERIOD_COUNT = 12;
 const MIN_TREND_YEAR_COUNT = 5;
 const MAX_TREND_YEAR_COUNT = 60;
 
-/** Returns how many periods a trend chart shows, given the first year with any reading. */
-export function countTrendPeriods(unit: PeriodUnit, firstYear: number, today: LocalDate): number {
-  if (unit !== 'year') return TREND_PERIOD_COUNT;
-  return clamp(getYear(today) - firstYear + 1, MIN_TREND_YEAR_COUNT, MAX_TREND_YEAR_COUNT);
+/** Lists the periods of a trend chart, ending with `current`. `firstYear` is the first with any reading. */
+export function listTrendPeriods(current: Period, unit: PeriodUnit, firstYear: number): Period[] {
+  const count =
+    unit === 'year'
+      ? clamp(getYear(current.start) - firstYear + 1, MIN_TREND_YEAR_COUNT, MAX_TREND_YEAR_COUNT)
+      : TREND_PERIOD_COUNT;
+  return listPeriods(addUnits(current.start, unit, 1 - count), unit, count);
 }
 
 /**
@@ -63,6 +72,6 @@ export function countTrendPeriods(unit: PeriodUnit, firstYear: number, today: Lo
  * incomplete, the previous one up to the same day.
  */
 export function getComparisonPeriod(period: Period, unit: PeriodUnit, today: LocalDate): Period {
-  const previous = getPeriod(addDays(period.start, -1), unit);
+  const previous = createPeriod(addUnits(period.start, unit, -1), unit);
   return period.end <= today ? previous : { ...previous, end: addUnits(today, unit, -1) };
 }

@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { getYear } from '@/domain/localDate';
 import type { PeriodUnit } from '@/domain/stats/periods';
+import { useFirstWeekday } from '../useFirstWeekday';
 import { useToday } from '../useToday';
 import { useLocalQuery } from './useLocalQuery';
 import { usePagedLocalQuery } from './usePagedLocalQuery';
@@ -10,9 +11,7 @@ export function useYearStatsQuery(year: number) {
   return useLocalQuery(
     ['stats', 'year', year, today],
     ({ stats }) => stats.getYearStats(year, today),
-    {
-      placeholderData: keepPreviousData,
-    },
+    { placeholderData: keepPreviousData },
   );
 }
 
@@ -31,20 +30,17 @@ export function useTagTotalsQuery(year: number | undefined, tagCount = INITIAL_T
   return useLocalQuery(
     ['stats', 'tags', year, limit],
     ({ stats }) => stats.listTagTotals(year, limit),
-    {
-      placeholderData: keepPreviousData,
-    },
+    { placeholderData: keepPreviousData },
   );
 }
 
 export function useTrendQuery(unit: PeriodUnit) {
   const today = useToday();
+  const firstWeekday = useFirstWeekday();
   return useLocalQuery(
-    ['stats', 'trend', unit, today],
-    ({ stats }) => stats.getTrend(unit, today),
-    {
-      placeholderData: keepPreviousData,
-    },
+    ['stats', 'trend', unit, today, firstWeekday],
+    ({ stats }) => stats.getTrend(unit, today, firstWeekday),
+    { placeholderData: keepPreviousData },
   );
 }
 

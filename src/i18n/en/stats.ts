@@ -50,6 +50,12 @@ export const stats = {
     averageRating: 'Average rating',
     noRating: '–',
   },
+  review: {
+    title: 'Your {{year}} in books',
+    description_one: 'See and share the book you finished',
+    description_other: 'See and share the {{count, number}} books you finished',
+  },
+  underMinute: '<1 min',
   metric: 'Chart',
   metrics: { pageCount: 'Pages', readMs: 'Time', finishedCount: 'Finished' },
   chartLabels: {
@@ -68,7 +74,7 @@ export const stats = {
     dayCount_other: '{{count, number}} days',
     noReading: 'No reading',
     chart: 'Reading by day',
-    streakOnly: 'Counts toward your streak',
+    streakOnly: 'Counts towards your streak',
     finished_one: '{{count, number}} book finished',
     finished_other: '{{count, number}} books finished',
     less: 'Less',
@@ -83,7 +89,8 @@ export const stats = {
     title: 'By tag',
     scope: 'Period',
     empty: 'Add tags on a book’s page to see what you finish most.',
-    emptyYear: 'No tagged books finished in {{year}}. Add tags on a book’s page.',
+    emptyYear:
+      'No tagged books finished in {{year}}. Add tags on a book’s page to see what you finish most.',
     showMore: 'Show more tags',
   },
   finished: {

@@ -19,10 +19,12 @@ import type { PageRange } from '@/domain/pageRange';
 import { MAX_SHARED_BOOKS, type ShareContent, type ShareLayout } from '@/domain/share/shareImage';
 import { type Goal, isValidTarget, MAX_GOAL_BOOKS } from '@/domain/stats/goal';
 import {
-  countTrendPeriods,
+  type FirstWeekday,
   getComparisonPeriod,
+  getPeriod,
   getYearPeriod,
   listPeriods,
+  listTrendPeriods,
   type PeriodUnit,
 } from '@/domain/stats/periods';
 import { CACHE_DIRECTORY } from '@/platform/files';
@@ -38,13 +40,16 @@ export function createStatsService({
     getYearStats: (year: number, today: LocalDate) =>
       database.read(async (executor) => {
         const period = getYearPeriod(year);
+        const isJanuary = today.startsWith(`${year}-01`);
         return {
           year,
           ...(await getYearProgress(executor, year)),
           streak: await getCurrentStreak(executor, today),
-          months: await listPeriodTotals(executor, listPeriods(period.end, 'month', 12)),
+          months: await listPeriodTotals(executor, listPeriods(period.start, 'month', 12)),
           days: await listDayTotals(executor, period),
           ratingCounts: await countRatings(executor, year),
+          /** The previous year's total while `today` is in January of `year`, otherwise 0. */
+          reviewBookCount: isJanuary ? await countFinishedReads(executor, { year: year - 1 }) : 0,
         };
       }),
 
@@ -65,11 +70,11 @@ export function createStatsService({
       database.read((executor) => listFinishedReads(executor, filter, range)),
 
     /** `comparisons[index]` is the baseline of `periods[index]`. Returns null without Pro. */
-    getTrend: (unit: PeriodUnit, today: LocalDate) =>
+    getTrend: (unit: PeriodUnit, today: LocalDate, firstWeekday: FirstWeekday) =>
       database.read(async (executor) => {
         if (!(await hasProAccess(executor))) return null;
         const [firstYear = getYear(today)] = await listReadingYears(executor);
-        const periods = listPeriods(today, unit, countTrendPeriods(unit, firstYear, today));
+        const periods = listTrendPeriods(getPeriod(today, unit, firstWeekday), unit, firstYear);
         const comparisons = periods.map((period) => getComparisonPeriod(period, unit, today));
         return {
           unit,

@@ -23,6 +23,7 @@ import { createTestApp } from '../../support/testApp';
 import { createNaiveStats } from './naiveStats';
 
 const TODAY = '2026-01-05';
+const SUNDAY = 0;
 const DATES = [
   '2024-02-29',
   '2025-01-05',
@@ -137,6 +138,12 @@ async function expectNaiveResults({ database, services: { stats } }) {
     const yearStats = await stats.getYearStats(year, TODAY);
     const finishedReads = naive.listFinishedReads(year);
     expectPeriods(yearStats.months);
+    const { books, ...shareTotals } = await stats.getShareContent(year);
+    const { pageCount } = naive.getTotals({ start: `${year}-01-01`, end: `${year}-12-31` });
+    expect(shareTotals).toEqual({ year, pageCount, finishedCount: finishedReads.length });
+    expect(books.map(({ id }) => id).sort()).toEqual(
+      finishedReads.map(({ bookId }) => bookId).sort(),
+    );
     expect(yearStats).toMatchObject({
       finishedCount: finishedReads.length,
       streak: naive.getStreak(TODAY),
@@ -148,7 +155,7 @@ async function expectNaiveResults({ database, services: { stats } }) {
     });
   }
   for (const unit of PERIOD_UNITS) {
-    const trend = await stats.getTrend(unit, TODAY);
+    const trend = await stats.getTrend(unit, TODAY, SUNDAY);
     expectPeriods([...trend.periods, ...trend.comparisons]);
   }
   for (const year of [undefined, 2025]) {

@@ -12,6 +12,7 @@ import { createTestApp } from '../../support/testApp';
 import { createBackupTestApp } from '../backup/backupTestApp';
 
 const TODAY = '2026-06-15';
+const [SUNDAY, MONDAY, SATURDAY] = [0, 1, 6];
 const LONDON = 'Europe/London';
 const AUCKLAND = 'Pacific/Auckland';
 const HONOLULU = 'Pacific/Honolulu';
@@ -303,9 +304,9 @@ describe('trends', () => {
     const { addBook, addRead, records } = createLibraryBuilder();
     addRead(addBook({ title: 'Emma' }), { status: 'finished', finishedAt: '2007-12-31' });
     await seedLibrary(records);
-    expect(await services.stats.getTrend('year', TODAY)).toBeNull();
+    expect(await services.stats.getTrend('year', TODAY, MONDAY)).toBeNull();
     await database.write((executor) => updateEntitlement(executor, { isPro: true }));
-    const { periods } = await services.stats.getTrend('year', TODAY);
+    const { periods } = await services.stats.getTrend('year', TODAY, MONDAY);
     expect(periods.map((period) => period.finishedCount)).toEqual([1, ...Array(19).fill(0)]);
   });
 
@@ -317,10 +318,21 @@ describe('trends', () => {
     ['month', '2028-02-29', '2028-02-01/2028-02-29', '2028-01-01/2028-01-31'],
     ['year', '2028-02-29', '2028-01-01/2028-12-31', '2027-01-01/2027-02-28'],
   ] as const)('the %s of %s is %s, compared with %s', (unit, today, ...expected) => {
-    const period = getPeriod(today, unit);
+    const period = getPeriod(today, unit, MONDAY);
     const periods = [period, getComparisonPeriod(period, unit, today)];
     expect(periods.map(({ start, end }) => `${start}/${end}`)).toEqual(expected);
   });
+
+  test.each([
+    [MONDAY, '2025-12-29', '2026-01-04'],
+    [SUNDAY, '2026-01-04', '2026-01-10'],
+    [SATURDAY, '2026-01-03', '2026-01-09'],
+  ])(
+    'with first weekday %i, the week of Sunday 4 January is %s to %s',
+    (firstWeekday, start, end) => {
+      expect(getPeriod('2026-01-04', 'week', firstWeekday)).toEqual({ start, end });
+    },
+  );
 
   test.each([
     ['pageCount', 150, 100, { direction: 'up', fraction: 0.5 }],
@@ -338,16 +350,24 @@ test.each([
   ['finishedCount', 3, 4],
   ['pageCount', 1_040, 1_200],
   ['pageCount', 1_700, 2_000],
+  ['pageCount', 2_052, 2_400],
   ['readMs', 25 * MINUTE_MS, 30 * MINUTE_MS],
   ['readMs', 61 * MINUTE_MS, 2 * HOUR_MS],
 ] as const)('the %s axis for %i ends at %i', (metric, maxValue, expected) => {
   expect(getAxisMax(metric, maxValue)).toBe(expected);
 });
 
-test('the calendar holds a leap year that touches 54 weeks', () => {
-  const layout = createCalendarLayout(2012);
-  const lastCell = { band: 1, column: 26, row: 0 };
-  expect(layout.getCell(0)).toEqual({ band: 0, column: 0, row: 6 });
-  expect(layout.getCell(layout.dayCount - 1)).toEqual(lastCell);
-  expect(layout.getDate(layout.getCellIndex(lastCell))).toBe('2012-12-31');
-});
+test.each([
+  [2012, MONDAY],
+  [2028, SUNDAY],
+  [2016, SATURDAY],
+])(
+  'the calendar holds %i, which touches 54 weeks that start on weekday %i',
+  (year, firstWeekday) => {
+    const layout = createCalendarLayout(year, firstWeekday);
+    const lastCell = { band: 1, column: 26, row: 0 };
+    expect(layout.getCell(0)).toEqual({ band: 0, column: 0, row: 6 });
+    expect(layout.getCell(layout.dayCount - 1)).toEqual(lastCell);
+    expect(layout.getDate(layout.getCellIndex(lastCell))).toBe(`${year}-12-31`);
+  },
+);

@@ -16,7 +16,6 @@ export const progressStatements = [
     end_position INTEGER NOT NULL CHECK (end_position >= start_position),
     sequence INTEGER NOT NULL
   ) STRICT`,
-  `CREATE INDEX progress_entries_by_date ON progress_entries (date)`,
   `CREATE INDEX progress_entries_by_read ON progress_entries (read_id, sequence)`,
   `CREATE TRIGGER progress_entries_insert_session AFTER INSERT ON progress_entries
     WHEN NEW.session_id IS NOT NULL BEGIN ${COPY_TO_SESSION} END`,
