@@ -31,7 +31,7 @@ test('acceptance check 2: a searched title added to Reading appears as a spine t
     const [[spineColor]] = await app.runSql('select spine_color from books');
     await app.setNetwork('offline');
     await app.reloadApp();
-    await expect(spine.locator('rect').first()).toHaveAttribute('fill', spineColor);
+    await expect(spine.locator('path').first()).toHaveAttribute('fill', spineColor);
     const cover = app.screen
       .getByRole('button', { name: /^Now reading: Middlemarch/ })
       .locator('img');

@@ -1,6 +1,6 @@
 import { memo, useId } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { getSpineTextColor } from '@/domain/books/spineColor';
 import {
   layOutSpine,
@@ -39,25 +39,39 @@ const ORNAMENTS = [
   },
 ] as const;
 
-interface SpineShapeProps {
+interface SpineAppearance {
   width: number;
   height: number;
   color: string;
   ornamentColor: string;
   ornamentSeed: number;
-  scale?: number;
 }
 
-/** A shaded spine with its ornament and no lettering. */
-export function SpineShape({
+/** Defines the edge shading that every `SpinePaths` of an `Svg` refers to by `id`. */
+export function SpineShading({ id }: { id: string }) {
+  return (
+    <Defs>
+      <LinearGradient id={id}>
+        <Stop offset={0} stopColor={bookColors.shade} stopOpacity={0.22} />
+        <Stop offset={0.12} stopColor={bookColors.highlight} stopOpacity={0.12} />
+        <Stop offset={0.3} stopColor={bookColors.highlight} stopOpacity={0} />
+        <Stop offset={0.75} stopColor={bookColors.shade} stopOpacity={0} />
+        <Stop offset={1} stopColor={bookColors.shade} stopOpacity={0.26} />
+      </LinearGradient>
+    </Defs>
+  );
+}
+
+/** The SVG content of a spine: its fill, ornament and shading. */
+export function SpinePaths({
   width,
   height,
   color,
   ornamentColor,
   ornamentSeed,
-  scale = 1,
-}: SpineShapeProps) {
-  const gradientId = useId();
+  shadingId,
+  transform,
+}: SpineAppearance & { shadingId: string; transform?: string }) {
   const ornament = ORNAMENTS[ornamentSeed % ORNAMENTS.length] ?? ORNAMENTS[0];
   const bandPath = ornament.bands
     .map(
@@ -65,36 +79,54 @@ export function SpineShape({
         `M0 ${offset < 0 ? height + offset : offset}h${width}v${thickness}H0Z`,
     )
     .join('');
+  const outline = `M0 ${height}V3Q0 0 3 0H${width - 3}Q${width} 0 ${width} 3V${height}Z`;
+  return (
+    <>
+      <Path d={outline} transform={transform} fill={color} />
+      <Path
+        d={bandPath}
+        transform={transform}
+        fill={ornamentColor}
+        fillOpacity={ornament.opacity}
+      />
+      <Path d={outline} transform={transform} fill={`url(#${shadingId})`} />
+    </>
+  );
+}
+
+/** A shaded spine with its ornament and no lettering. */
+export function SpineShape({ scale = 1, ...spine }: SpineAppearance & { scale?: number }) {
+  const shadingId = useId();
   return (
     <Svg
-      width={Math.ceil(width * scale)}
-      height={Math.ceil(height * scale)}
+      width={Math.ceil(spine.width * scale)}
+      height={Math.ceil(spine.height * scale)}
       preserveAspectRatio="none"
-      viewBox={`0 0 ${width} ${height}`}
+      viewBox={`0 0 ${spine.width} ${spine.height}`}
     >
-      <Defs>
-        <LinearGradient id={gradientId}>
-          <Stop offset={0} stopColor={bookColors.shade} stopOpacity={0.22} />
-          <Stop offset={0.12} stopColor={bookColors.highlight} stopOpacity={0.12} />
-          <Stop offset={0.3} stopColor={bookColors.highlight} stopOpacity={0} />
-          <Stop offset={0.75} stopColor={bookColors.shade} stopOpacity={0} />
-          <Stop offset={1} stopColor={bookColors.shade} stopOpacity={0.26} />
-        </LinearGradient>
-      </Defs>
-      <Rect width={width} height={height + 3} rx={3} fill={color} />
-      <Path d={bandPath} fill={ornamentColor} opacity={ornament.opacity} />
-      <Rect width={width} height={height + 3} rx={3} fill={`url(#${gradientId})`} />
+      <SpineShading id={shadingId} />
+      <SpinePaths {...spine} shadingId={shadingId} />
     </Svg>
   );
 }
 
-/** A book's spine, at `scale` times the size that `layOutSpine` gives. It has no accessible name. */
-export const Spine = memo(function Spine({ book, scale = 1 }: { book: SpineBook; scale?: number }) {
-  const { title, fontSize, maxLineCount, surname, ...shape } = layOutSpine(book);
-  const color = getSpineTextColor(book.spineColor);
-  const width = shape.width * scale;
-  const height = shape.height * scale;
-  const textLength = height - 2 * SPINE_END_MARGIN * scale;
+interface SpineLetteringProps {
+  layout: ReturnType<typeof layOutSpine>;
+  color: string;
+  scale: number;
+  /** The spine's top left corner in its parent, before scaling. */
+  origin?: { x: number; y: number };
+}
+
+/** The rotated title and surname, laid over a spine. */
+export function SpineLettering({
+  layout,
+  color,
+  scale,
+  origin = { x: 0, y: 0 },
+}: SpineLetteringProps) {
+  const { width, height, title, fontSize, maxLineCount, surname } = layout;
+  const textLength = height - 2 * SPINE_END_MARGIN;
   const getTextStyle = (size: number) => ({
     color,
     fontSize: size * scale,
@@ -102,36 +134,45 @@ export const Spine = memo(function Spine({ book, scale = 1 }: { book: SpineBook;
     letterSpacing: -0.15 * scale,
   });
   return (
-    <View aria-hidden style={{ width, height }}>
-      <SpineShape {...shape} scale={scale} color={book.spineColor} ornamentColor={color} />
-      <View
-        style={[
-          styles.lettering,
-          {
-            width: textLength,
-            height: width,
-            left: (width - textLength) / 2,
-            top: (height - width) / 2,
-          },
-        ]}
+    <View
+      style={[
+        styles.lettering,
+        {
+          width: textLength * scale,
+          height: width * scale,
+          left: (origin.x + (width - textLength) / 2) * scale,
+          top: (origin.y + (height - width) / 2) * scale,
+        },
+      ]}
+    >
+      <Text
+        allowFontScaling={false}
+        numberOfLines={maxLineCount}
+        style={[styles.title, getTextStyle(fontSize)]}
       >
+        {title}
+      </Text>
+      {surname !== '' && (
         <Text
           allowFontScaling={false}
-          numberOfLines={maxLineCount}
-          style={[styles.title, getTextStyle(fontSize)]}
+          numberOfLines={1}
+          style={[styles.author, getTextStyle(SPINE_AUTHOR_FONT_SIZE)]}
         >
-          {title}
+          {surname}
         </Text>
-        {surname !== '' && (
-          <Text
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={[styles.author, getTextStyle(SPINE_AUTHOR_FONT_SIZE)]}
-          >
-            {surname}
-          </Text>
-        )}
-      </View>
+      )}
+    </View>
+  );
+}
+
+/** A book's spine, at `scale` times the size that `layOutSpine` gives. It has no accessible name. */
+export const Spine = memo(function Spine({ book, scale = 1 }: { book: SpineBook; scale?: number }) {
+  const layout = layOutSpine(book);
+  const color = getSpineTextColor(book.spineColor);
+  return (
+    <View aria-hidden style={{ width: layout.width * scale, height: layout.height * scale }}>
+      <SpineShape {...layout} scale={scale} color={book.spineColor} ornamentColor={color} />
+      <SpineLettering layout={layout} color={color} scale={scale} />
     </View>
   );
 });

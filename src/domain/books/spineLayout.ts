@@ -42,7 +42,8 @@ function estimateTextWidth(text: string): number {
   return width;
 }
 
-function countLines(text: string, lineWidth: number): number {
+/** `lineWidth` is in multiples of the font size. Returns Infinity if one word exceeds it. */
+export function countLines(text: string, lineWidth: number): number {
   let lineCount = 1;
   let usedWidth = 0;
   // CJK text may break after any character.
