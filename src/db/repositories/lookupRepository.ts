@@ -37,13 +37,13 @@ export async function applyCatalogBooks(
 ): Promise<void> {
   const catalogBooksByIsbn = new Map(catalogBooks.map((book) => [book.isbn13, book]));
   const results = pendingBooks.map(({ id, isbn13 }) => {
-    const found = isbn13 ? catalogBooksByIsbn.get(isbn13) : undefined;
+    const catalogBook = isbn13 ? catalogBooksByIsbn.get(isbn13) : undefined;
     return {
       id,
       isbn13,
-      coverUrl: found?.coverUrl,
-      pageCount: found?.pageCount,
-      year: found?.year,
+      coverUrl: catalogBook?.coverUrl,
+      pageCount: catalogBook?.pageCount,
+      year: catalogBook?.year,
     };
   });
   // A page count below a position that the reader has logged belongs to another edition.

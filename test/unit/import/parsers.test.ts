@@ -280,9 +280,9 @@ describe('clippings', () => {
   });
 
   test.each([
-    ['spread out', 300],
-    ['crowded', 2],
-  ])('superseded highlights equal a pairwise comparison when %s', (_, maxLocation) => {
+    ['sparse', 300],
+    ['dense', 2],
+  ])('superseded highlights equal a pairwise comparison with %s locations', (_, maxLocation) => {
     const passage = [
       ...'It is a truth 😀 universally acknowledged, that a single man 😀 in possession of a good fortune, must be in want of a wife. However little known the feelings or views of such a man may be',
     ];

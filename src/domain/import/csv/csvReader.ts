@@ -20,19 +20,20 @@ export class CsvReader {
 
   /** Index of the next delimiter. It is kept so that rows without one do not repeat the search. */
   private delimiterIndex = -1;
-  /** Reused, so that each record allocates one array of its exact size. */
-  private readonly cells: string[] = [];
+  /** Cell count of the last record, which sizes the array of the next. */
+  private cellCount = 0;
 
   /**
    * Returns the untrimmed cells of the next record, or null at the end of the text.
    * @throws AppError `unclosedQuote`
    */
   readRow(): string[] | null {
-    const { text, delimiter, cells } = this;
+    const { text, delimiter } = this;
     const delimiterCode = delimiter.charCodeAt(0);
     let { offset, delimiterIndex } = this;
     if (offset >= text.length) return null;
     const row = ++this.rowNumber;
+    const cells = new Array<string>(this.cellCount);
     let cellCount = 0;
     let lineEnd = -1;
     for (;;) {
@@ -55,11 +56,17 @@ export class CsvReader {
         cells[cellCount++] = cell + text.slice(offset + 1, end - 1);
         if (text.charCodeAt(end) === CARRIAGE_RETURN_CODE) end++;
       } else {
-        if (delimiterIndex < offset) delimiterIndex = findEnd(text, delimiter, offset);
+        if (delimiterIndex < offset) delimiterIndex = text.indexOf(delimiter, offset);
+        if (delimiterIndex < 0) delimiterIndex = text.length;
         if (lineEnd < offset) lineEnd = findEnd(text, '\n', offset);
-        end = delimiterIndex < lineEnd ? delimiterIndex : lineEnd;
-        const isBeforeCrlf = end === lineEnd && text.charCodeAt(end - 1) === CARRIAGE_RETURN_CODE;
-        cells[cellCount++] = text.slice(offset, isBeforeCrlf ? end - 1 : end);
+        if (delimiterIndex < lineEnd) {
+          cells[cellCount++] = text.slice(offset, delimiterIndex);
+          offset = delimiterIndex + 1;
+          continue;
+        }
+        end = lineEnd;
+        const isCrlf = text.charCodeAt(end - 1) === CARRIAGE_RETURN_CODE;
+        cells[cellCount++] = text.slice(offset, isCrlf ? end - 1 : end);
       }
       offset = end + 1;
       if (end === text.length || text.charCodeAt(end) === LINE_FEED_CODE) break;
@@ -67,7 +74,8 @@ export class CsvReader {
     }
     this.offset = offset;
     this.delimiterIndex = delimiterIndex;
-    return cells.slice(0, cellCount);
+    if (cellCount !== this.cellCount) cells.length = this.cellCount = cellCount;
+    return cells;
   }
 
   /** @throws AppError `unclosedQuote` */

@@ -73,6 +73,7 @@ function tryReadRecords(text: string, delimiter: string): string[][] | null {
 }
 
 function matchHeader(keys: string[]) {
+  if (!keys.includes('title')) return null;
   const findIndex = (name: string) => keys.indexOf(toNameKey(name));
   const columnIndexes = Object.fromEntries(
     COLUMNS.map((column) => [
