@@ -1,15 +1,17 @@
-import AxeBuilder from '@axe-core/playwright';
+import { source as axeSource } from 'axe-core';
 import { TOURS } from './support/accessibilityTours';
 import { expect, test } from './support/fixtures';
 import { getRouteName, getRoutePath, ROUTE_NAMES } from './support/routes';
 import { installSettling, waitUntilSettled } from './support/settling';
 
+// axe measures no contrast below the fold, so the phone is made tall enough for whole screens.
+test.use({ viewport: { width: 800, height: 1_800 } });
+
 async function listViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .include('[data-testid=app]')
-    .analyze();
+  const violations = await page.evaluate(async () => {
+    const results = await globalThis.axe.run('[data-testid=app]', { resultTypes: ['violations'] });
+    return results.violations;
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
@@ -67,7 +69,9 @@ for (const { title, launchOptions, params, routes } of TOURS) {
   test(`axe finds no serious or critical violation in ${title}`, async ({ app }) => {
     test.slow();
     await installSettling(app.page);
+    await app.page.addInitScript(axeSource);
     await app.launchApp(launchOptions);
+    await app.page.addStyleTag({ content: '.phone { height: calc(100vh - 32px) }' });
     const auditor = createAuditor(app);
     for (const [routeName, auditStates] of Object.entries(routes)) {
       await app.openLink('/');

@@ -16,11 +16,11 @@ test('acceptance check 2: a searched title added to Reading appears as a spine t
   await app.launchApp();
   await app.pressButton('Add your first book');
   await searchCatalog(app, 'middlemarch');
-  await app.pressButton('Add Middlemarch by George Eliot');
+  await app.pressButton(/^Middlemarch George Eliot .*Add$/);
   await app.getByRole('radio', 'Reading').click();
   await app.pressButton('Add to Reading');
 
-  const spine = getSpine(app, 'Reading', 'Middlemarch by George Eliot');
+  const spine = getSpine(app, 'Reading', 'Middlemarch, Eliot');
   await expect(spine).toBeVisible();
   await expect(app.getByRole('button', 'Start a session with Middlemarch')).toBeVisible();
 
@@ -46,15 +46,12 @@ test('search marks owned books and adds a finished audiobook', async ({ app }) =
   await app.launchApp({ records: builder.records, path: '/add' });
   await searchCatalog(app, 'the');
   await test.step('scrolling the results leaves the field focused', async () => {
-    await app
-      .getByRole('button', /^Add .* by /)
-      .nth(9)
-      .scrollIntoViewIfNeeded();
+    await app.getByRole('button', / Add$/).nth(9).scrollIntoViewIfNeeded();
     await app.page.keyboard.press('ControlOrMeta+a');
     await app.page.keyboard.type('austen');
   });
 
-  await app.pressButton('Add Persuasion by Jane Austen');
+  await app.pressButton(/^Persuasion Jane Austen .*Add$/);
   await app.getByRole('radio', 'Finished').click();
   await app.getByRole('radio', 'Audio').click();
   await app.getByRole('textbox', 'Hours').fill('8');
@@ -62,13 +59,13 @@ test('search marks owned books and adds a finished audiobook', async ({ app }) =
   await tapRating(app.getByRole('slider', 'Rating'), 3.5);
   await app.pressButton('Add and find another');
   await expect(
-    app.getByRole('button', 'Persuasion by Jane Austen, already on Finished'),
+    app.getByRole('button', /^Persuasion Jane Austen .*Already on Finished$/),
   ).toBeVisible();
   expect(await app.runSql('select format, length, finished_at, rating from reads')).toEqual([
     ['audio', 525, '2026-06-15', 7],
   ]);
 
-  await app.pressButton('Emma by Jane Austen, already on To read');
+  await app.pressButton(/^Emma Jane Austen .*Already on To read$/);
   await expect(app.page).toHaveURL(new RegExp(`/books/${emma.id}\\?isDuplicate=true`));
   expect(await app.runSql('select count(*) from books')).toEqual([[2]]);
 });
@@ -98,7 +95,7 @@ test('offline search offers manual entry, which validates and keeps typed text',
   await app.getByRole('radio', 'Finished').click();
   await app.screen.getByRole('switch', { name: 'Read earlier' }).click();
   await app.pressButton('Add to Finished');
-  await expect(getSpine(app, 'Finished', 'Cranford by Elizabeth Gaskell')).toBeVisible();
+  await expect(getSpine(app, 'Finished', 'Cranford, Gaskell')).toBeVisible();
   expect(
     await app.runSql(
       'select authors, isbn13, page_count, is_lookup_pending, read_earlier from books, reads',
@@ -117,7 +114,7 @@ test('a search that gets no answer times out, and can be retried', async ({ app 
 
   isServerAnswering = true;
   await app.pressButton('Try again');
-  await expect(app.getByRole('button', 'Add Persuasion by Jane Austen')).toBeVisible();
+  await expect(app.getByRole('button', /^Persuasion Jane Austen .*Add$/)).toBeVisible();
   await searchCatalog(app, 'qqqzzzxxx');
   await expect(app.getByRole('heading', 'No books found')).toBeVisible();
 });
@@ -146,7 +143,7 @@ test('scanning ignores other codes, adds a known ISBN and falls back to the form
   await app.getByRole('textbox', 'Title').fill('Parish Recipes');
   await app.pressButton('Add to To read');
   await expect(getSpine(app, 'To read', 'Parish Recipes')).toBeVisible();
-  await expect(getSpine(app, 'To read', 'Middlemarch by George Eliot')).toBeVisible();
+  await expect(getSpine(app, 'To read', 'Middlemarch, Eliot')).toBeVisible();
 
   await test.step('an owned ISBN opens its book, also offline', async () => {
     await app.setNetwork('offline');

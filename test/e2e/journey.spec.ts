@@ -26,10 +26,10 @@ test('a newcomer adds a book, reads with apps blocked, rates it and reads it aga
 
   await app.pressButton('Add your first book');
   await app.screen.getByRole('searchbox').fill('middlemarch');
-  await app.pressButton('Add Middlemarch by George Eliot');
+  await app.pressButton(/^Middlemarch George Eliot .*Add$/);
   await app.getByRole('radio', 'Reading').click();
   await app.pressButton('Add to Reading');
-  await expect(app.getByRole('button', 'Middlemarch by George Eliot')).toBeVisible();
+  await expect(app.getByRole('button', 'Middlemarch, Eliot')).toBeVisible();
 
   await app.pressButton('Start a session with Middlemarch');
   await enableBlocking(app);
@@ -45,7 +45,7 @@ test('a newcomer adds a book, reads with apps blocked, rates it and reads it aga
 
   await app.reopenApp();
   await logPage(app, 12);
-  await app.pressButton('Middlemarch by George Eliot');
+  await app.pressButton('Middlemarch, Eliot');
   await expect(app.getByRole('button', /^Page 12 of 880/)).toBeVisible();
   await finishBook(app, 4.5);
   await app.pressButton('Read again');

@@ -3,10 +3,10 @@ import { expect, test } from './support/fixtures';
 
 /** Returns the names of the spines in reading order; a virtualised list keeps no DOM order. */
 const listSpineNames = (container) =>
-  container.getByRole('button', { name: / by / }).evaluateAll((spines) =>
+  container.getByRole('button', { name: /, \p{L}+$/u }).evaluateAll((spines) =>
     spines
       .map((spine) => ({
-        name: spine.ariaLabel.split(' by ')[0],
+        name: spine.ariaLabel.split(', ')[0],
         box: spine.getBoundingClientRect(),
       }))
       .filter(({ box }) => box.top > 0 && box.left > 0)
@@ -113,7 +113,7 @@ test('a shelf is sorted and filtered, and the whole library is searched', async 
     await app.pressButton('Back');
     await app.getByRole('searchbox', 'Search by title or author').fill('persuasion');
     await app.pressButton('Add a book');
-    await expect(app.getByRole('button', 'Add Persuasion by Jane Austen')).toBeVisible();
+    await expect(app.getByRole('button', /^Persuasion Jane Austen .*Add$/)).toBeVisible();
   });
 });
 
@@ -124,8 +124,8 @@ test('long shelves load page by page, draw only nearby spines and follow changes
   for (let index = 1; index <= 230; index++)
     builder.addBook({ title: `Book ${index}`, authors: ['Anon'], pageCount: 500 });
   await app.launchApp({ records: builder.records });
-  const getSpine = (index) => app.getByRole('button', `Book ${index} by Anon`);
-  const spines = app.screen.getByRole('button', { name: / by Anon$/ });
+  const getSpine = (index) => app.getByRole('button', `Book ${index}, Anon`);
+  const spines = app.screen.getByRole('button', { name: /, Anon$/ });
 
   await getSpine(230).hover();
   await app.runSql("update books set page_count = 2000 where title = 'Book 230'");

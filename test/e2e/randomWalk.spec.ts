@@ -42,8 +42,7 @@ test(`a random walk of ${STEP_COUNT} steps with the seed "${SEED}" finds no faul
   // An unknown ISBN, an exhausted quota and an offline store.
   app.allowConsoleError(/status of (404|429|503)/);
   const walker = await createWalker(app, SEED);
-  await app.launchApp();
-  await app.pressPanelButton('Load sample library');
+  await app.launchApp({ isOnboardingDone: false });
   await walker.settleApp();
 
   try {

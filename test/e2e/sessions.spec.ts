@@ -115,7 +115,7 @@ test('a pause keeps apps blocked and ends the session at its deadline', async ({
   await enableBlocking(app);
   await app.getByRole('radio', '10 minutes').click();
   await startSession(app);
-  await app.pressButton('Add 5 minutes');
+  await app.pressButton('Add 5 min');
   await expect(getTimer(app)).toContainText('left of 15 min');
   await app.advanceTime(6 * MINUTE_MS);
   await app.pressButton('Pause');

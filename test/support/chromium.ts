@@ -18,6 +18,9 @@ export const launchOptions = {
   args: [
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream',
+    // No test reaches another host, even if it taps a link to one.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    '--no-proxy-server',
     '--disable-gpu',
     '--font-render-hinting=none',
   ],

@@ -10,7 +10,7 @@ import { useOwnershipQuery } from '@/hooks/queries/libraryQueries';
 import { joinDetails } from '@/i18n/format';
 import { MIN_TOUCH_SIZE, radii } from '@/theme/metrics';
 import { BookRow, BookRowsSkeleton } from '../books/BookRow';
-import { formatYear, getBookLabel } from '../books/bookLabels';
+import { formatYear } from '../books/bookLabels';
 import { ShelfBadge } from '../books/ShelfBadge';
 import { Icon } from '../ui/Icon';
 import { QueryView } from '../ui/QueryView';
@@ -32,8 +32,11 @@ function SearchResult({ book, ownedBook }: { book: CatalogBook; ownedBook: Book 
       <BookRow
         book={book}
         details={details}
-        aria-label={t('library.add.ownedResultLabel', { book: getBookLabel(book), shelf })}
-        accessory={<ShelfBadge shelf={ownedBook.shelf} />}
+        accessory={
+          <View role="img" aria-label={t('library.add.ownedResultLabel', { shelf })}>
+            <ShelfBadge shelf={ownedBook.shelf} />
+          </View>
+        }
         onPress={() => navigation.navigate('Book', { bookId: ownedBook.id, isDuplicate: true })}
       />
     );
@@ -42,9 +45,12 @@ function SearchResult({ book, ownedBook }: { book: CatalogBook; ownedBook: Book 
     <BookRow
       book={book}
       details={details}
-      aria-label={t('library.add.resultLabel', { book: getBookLabel(book) })}
       accessory={
-        <View style={[styles.addIcon, { backgroundColor: colors.controlBackground }]}>
+        <View
+          role="img"
+          aria-label={t('library.add.resultLabel')}
+          style={[styles.addIcon, { backgroundColor: colors.controlBackground }]}
+        >
           <Icon name="add" size={22} />
         </View>
       }

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { MAX_SPINE_HEIGHT, type SpineBook } from '@/domain/books/spineLayout';
 import { SPINE_GAP } from '@/domain/books/spineRows';
 import { GUTTER } from '@/theme/metrics';
-import { getBookLabel } from '../books/bookLabels';
+import { getSpineLabel } from '../books/bookLabels';
 import { Spine } from '../books/Spine';
 
 interface SpineButtonProps {
@@ -22,7 +22,7 @@ export const SpineButton = memo(function SpineButton({ book, isFirst, isLast }: 
   return (
     <Pressable
       role="button"
-      aria-label={getBookLabel(book)}
+      aria-label={getSpineLabel(book)}
       hitSlop={{ left: isFirst ? GUTTER : 0, right: isLast ? GUTTER : 0 }}
       onPress={() => navigation.navigate('Book', { bookId: book.id })}
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}

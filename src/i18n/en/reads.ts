@@ -83,7 +83,7 @@ export const reads = {
 
   tags: {
     title: 'Tags',
-    add: 'Tag',
+    add: 'Tags',
     edit: 'Edit tags',
     showBooks: 'Books tagged {{tag}}',
     field: 'Find or add a tag',

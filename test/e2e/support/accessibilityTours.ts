@@ -34,9 +34,12 @@ const BOOK_ROUTES = {
 };
 
 const NOTE_AND_STATS_ROUTES = {
-  async Notes({ auditAfter }) {
-    await auditAfter(/^(Note|Quote) options$/);
+  async Book({ app, auditAfter, pressControl }) {
+    await auditAfter('Add a note', /^Record/);
+    await pressControl('Save recording');
+    await app.getByRole('button', 'Play voice note').waitFor();
   },
+  Notes: ({ auditAfter }) => auditAfter(/^(Note|Quote) options$/),
   NoteEditor: null,
   QuoteEditor: null,
   QuoteScan: ({ auditAfter }) => auditAfter('Take photo', 'Read the page', 'Choose from text'),
@@ -52,7 +55,7 @@ const NOTE_AND_STATS_ROUTES = {
 
 const FRESH_INSTALL_ROUTES = {
   async Onboarding({ auditAfter, pressControl }) {
-    await auditAfter('Skip', 'No, thanks');
+    await auditAfter('Continue', 'Continue', 'Continue', 'No, thanks');
     await pressControl('Go to my library');
   },
   Library: null,
@@ -61,7 +64,7 @@ const FRESH_INSTALL_ROUTES = {
   async AddBook({ app, auditAfter, auditView }) {
     await app.getByRole('searchbox', 'Title, author or ISBN').fill('Middlemarch');
     await auditView('Search results');
-    await auditAfter('Add Middlemarch by George Eliot');
+    await auditAfter(/^Middlemarch George Eliot .*Add$/);
   },
   ScanBarcode: null,
   ManualEntry: ({ auditAfter }) => auditAfter('Add to To read'),

@@ -14,7 +14,7 @@ const EXCLUDED_PANEL_LABELS = [
   'Damage database',
 ];
 
-/** Links to one of the least walked routes. An emptied library is refilled first. */
+/** Links to one of the least walked routes. An empty library is filled first. */
 export async function followLink(app, walker) {
   const getStepCount = (name) => walker.stepCountsByRoute.get(name) ?? 0;
   const routeNames = ROUTE_NAMES.filter((name) => name !== 'Onboarding').sort(
