@@ -9,15 +9,17 @@ const {
 
 /** Holds the anonymous ID. Block state is in `noBackupFilesDir`, which Android always excludes. */
 const SECURE_STORE = { $: { domain: 'sharedpref', path: 'SecureStore.xml' } };
-/** Android uploads nothing above 25 MB, so media would cost the reader the database's backup too. */
-const MEDIA = { $: { domain: 'file', path: 'media/' } };
+/** Android uploads nothing above 25 MB, so these files would prevent the database's backup. */
+const LARGE_FILES = ['media/', 'restore-points/'].map((directory) => ({
+  $: { domain: 'file', path: directory },
+}));
 
 const RULES_BY_RESOURCE_NAME = {
   // Android 11 and earlier.
-  backup_rules: { 'full-backup-content': { exclude: [SECURE_STORE, MEDIA] } },
+  backup_rules: { 'full-backup-content': { exclude: [SECURE_STORE, ...LARGE_FILES] } },
   data_extraction_rules: {
     'data-extraction-rules': {
-      'cloud-backup': { exclude: [SECURE_STORE, MEDIA] },
+      'cloud-backup': { exclude: [SECURE_STORE, ...LARGE_FILES] },
       'device-transfer': { exclude: [SECURE_STORE] },
     },
   },

@@ -26,7 +26,7 @@ interface CloudState {
   uploadCount: number;
 }
 
-export function createFakeCloudStorage({ clock, createState, files, network }: FakeContext) {
+export function createFakeCloudStorage({ createState, files, network }: FakeContext) {
   const state = createState<CloudState>('account:cloud', {
     provider: 'iCloud',
     mode: 'available',
@@ -34,6 +34,13 @@ export function createFakeCloudStorage({ clock, createState, files, network }: F
     uploadCount: 0,
   });
   const consentState = createState('phone:driveConsent', { isGranted: false, isAccepting: true });
+
+  // iCloud uploads its queue by itself once it can.
+  state.subscribe(({ mode, files: cloudFiles }) => {
+    if (mode === 'available' && cloudFiles.some((file) => !file.isUploaded)) {
+      state.setState({ files: cloudFiles.map((file) => ({ ...file, isUploaded: true })) });
+    }
+  });
 
   function getAccountState(): CloudAccountState {
     const { mode, provider } = state.getState();
@@ -78,7 +85,7 @@ export function createFakeCloudStorage({ clock, createState, files, network }: F
       if (isUploaded || provider === 'iCloud') {
         const blob = await (await fetch(sourceUri)).blob();
         await files.setBlob(CLOUD_PATH_PREFIX + name, blob);
-        const file = { name, sizeBytes: blob.size, modifiedAtMs: clock.now(), isUploaded };
+        const file = { name, sizeBytes: blob.size, isUploaded };
         state.setState({ files: [...listOtherFiles(name), file], uploadCount: uploadCount + 1 });
       }
       if (!isUploaded) throw new CloudStorageError('unreachable');
@@ -95,6 +102,7 @@ export function createFakeCloudStorage({ clock, createState, files, network }: F
       state.setState({ files: listOtherFiles(name) });
       await files.deleteFile(CLOUD_PATH_PREFIX + name);
     },
+    runBackgroundTask: (task) => task(),
   };
   return Object.assign(cloudStorage, { state, consentState });
 }

@@ -40,6 +40,11 @@ async function getDatabase(): Promise<Database> {
 
 export const appDependencies: AppDependencies = {
   ...device,
+  files: {
+    ...device.files,
+    // A launch lists files before it opens the database.
+    listFiles: (directory) => filesLoaded.then(() => device.files.listFiles(directory)),
+  },
   async openDatabase(fileName) {
     await filesLoaded;
     applyDatabaseFault(fileName);

@@ -26,8 +26,7 @@ export interface CloudFile {
   /** The only metadata that the app controls: encode in it whatever a list has to show. */
   name: string;
   sizeBytes: number;
-  modifiedAtMs: number;
-  /** False while iCloud holds this version only on this device. It is not a backup yet. */
+  /** False while iCloud holds the file only on this device. It is not a backup yet. */
   isUploaded: boolean;
 }
 
@@ -36,7 +35,7 @@ export type TransferProgressListener = (fraction: number) => void;
 
 /**
  * The app's private area in the user's own cloud, shared by every install on that account. Local
- * files are `file://` URIs and are streamed. Every method rejects with a `CloudStorageError`, and
+ * files are `file://` URIs and are streamed. A failed call rejects with a `CloudStorageError`, and
  * only `requestConsent` shows a prompt.
  */
 export interface CloudStorage {
@@ -51,9 +50,9 @@ export interface CloudStorage {
    */
   listFiles(): Promise<CloudFile[]>;
   /**
-   * Creates or replaces `name` atomically: other devices see the old content or the complete new
-   * one. Resolves only once the cloud holds the file, so older backups can then be deleted. After
-   * `unreachable`, iCloud keeps the file queued and can still upload it. `sourceUri` is unchanged.
+   * Creates `name`, which must not exist. Other devices see no file or the complete one. Resolves
+   * only once the cloud holds the file, so older backups can then be deleted. After `unreachable`,
+   * iCloud keeps the file queued and can still upload it. `sourceUri` is unchanged.
    */
   uploadFile(sourceUri: string, name: string, onProgress?: TransferProgressListener): Promise<void>;
   /** Creates or replaces `destinationUri`, whose directory must exist, with the complete file. */
@@ -64,4 +63,9 @@ export interface CloudStorage {
   ): Promise<void>;
   /** Succeeds if the file does not exist. */
   deleteFile(name: string): Promise<void>;
+  /**
+   * Runs `task` and asks the system not to suspend the app meanwhile, which it grants for a limited
+   * time. Settles as `task` does. Calls must not overlap.
+   */
+  runBackgroundTask<Result>(task: () => Promise<Result>): Promise<Result>;
 }

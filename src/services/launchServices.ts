@@ -1,10 +1,15 @@
 import { migrateDatabase } from '@/db/migrations/migrateDatabase';
-import { getDatabaseFileName, loadBackupSwitch, setDatabaseFileName } from './backup/recoveryFlags';
+import {
+  adoptDatabaseId,
+  getDatabaseId,
+  loadBackupSwitch,
+  toDatabaseFileName,
+} from './backup/recoveryState';
 import { createServices, type Services } from './createServices';
 import type { DeviceDependencies } from './dependencies';
 
-async function openServices(device: DeviceDependencies, fileName: string): Promise<Services> {
-  const database = await device.openDatabase(fileName);
+async function openServices(device: DeviceDependencies, databaseId: number): Promise<Services> {
+  const database = await device.openDatabase(toDatabaseFileName(databaseId));
   await migrateDatabase(database);
   return createServices(device, database);
 }
@@ -12,7 +17,7 @@ async function openServices(device: DeviceDependencies, fileName: string): Promi
 /** Opens and migrates the database. If that fails, blocked apps are released before it rejects. */
 export async function launchServices(device: DeviceDependencies): Promise<Services> {
   try {
-    return await openServices(device, await getDatabaseFileName(device.flagStorage));
+    return await openServices(device, await getDatabaseId(device.files));
   } catch (error) {
     await device.screenTime.clearBlock().catch(() => undefined);
     throw error;
@@ -24,11 +29,11 @@ export async function launchServices(device: DeviceDependencies): Promise<Servic
  * `adoptDatabase` is called, and it is never deleted.
  */
 export async function launchRecoveryServices(device: DeviceDependencies) {
-  const fileName = `hushleaf-${device.clock.now()}.db`;
-  const services = await openServices(device, fileName);
+  const databaseId = Math.max(device.clock.now(), (await getDatabaseId(device.files)) + 1);
+  const services = await openServices(device, databaseId);
   await services.backup.setBackupEnabled(await loadBackupSwitch(device.flagStorage));
   return {
     services,
-    adoptDatabase: () => setDatabaseFileName(device.flagStorage, fileName),
+    adoptDatabase: () => adoptDatabaseId(device.files, databaseId),
   };
 }

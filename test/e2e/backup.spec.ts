@@ -19,6 +19,13 @@ const selectPanelOption = (app, name, value) =>
 const getBackupSwitch = (app) => app.getByRole('switch', /^Back up to/);
 const countBooks = async (app) => (await app.runSql('select count(*) from books'))[0][0];
 
+/** Stores `records` only after the backup at launch has found the library empty. */
+async function launchWithoutBackup(app, records) {
+  await app.launchApp({ path: '/settings' });
+  await expect(getBackupSwitch(app)).toContainText('Starts when you add a book');
+  await app.seedLibrary(records);
+}
+
 async function backgroundApp(app) {
   await app.pressPanelButton('Home');
   await app.pressPanelButton('Open Hushleaf');
@@ -84,7 +91,7 @@ test('a library moves to a new phone through the cloud, with a photo and a voice
     waveform: [0.2, 0.8],
     createdAt: book.createdAt,
   });
-  await app.launchApp({ records, path: '/settings' });
+  await launchWithoutBackup(app, records);
   await app.page.evaluate(async (json) => {
     for (const [path, bytes] of Object.entries(JSON.parse(json))) {
       await globalThis.hushleaf.device.files.writeBytes(path, Uint8Array.from(bytes));
@@ -148,11 +155,10 @@ test('a library moves to a new phone through the cloud, with a photo and a voice
 test('a Google Drive backup is offered once the reader connects after onboarding', async ({
   app,
 }) => {
-  await app.launchApp({ records: buildLibrary(2).records });
+  await launchWithoutBackup(app, buildLibrary(2).records);
   await selectPanelOption(app, 'Cloud provider', 'googleDrive');
-  await app.openLink('/settings');
   await app.pressButton('Back up now');
-  await expect(app.getByText('Backed up to Google Drive')).toBeVisible();
+  await expect(getBackupSwitch(app)).toContainText('Last backup');
 
   await app.pressReloadingButton('Switch to a new phone');
   await answerAnalyticsConsent(app);
@@ -213,7 +219,7 @@ test('the server hears nothing unasked, and analytics only while consent is yes'
 });
 
 test('a database that does not open can be retried, or replaced from a backup', async ({ app }) => {
-  await app.launchApp({ records: buildLibrary(2).records, path: '/settings' });
+  await launchWithoutBackup(app, buildLibrary(2).records);
   await app.pressButton('Back up now');
   await expect(app.getByText('Backed up to iCloud')).toBeVisible();
   await app.seedLibrary(buildLibrary(1, 'later-').records);

@@ -189,12 +189,16 @@ describe('Android', () => {
     const legacyRules = await readRules('android:fullBackupContent');
     const rules = (await readRules('android:dataExtractionRules'))['data-extraction-rules'];
     const secureStore = { $: { domain: 'sharedpref', path: 'SecureStore.xml' } };
-    const media = { $: { domain: 'file', path: 'media/' } };
+    const exclude = [
+      secureStore,
+      { $: { domain: 'file', path: 'media/' } },
+      { $: { domain: 'file', path: 'restore-points/' } },
+    ];
 
     expect(manifest.application[0].$['android:allowBackup']).toBe('true');
-    expect(legacyRules['full-backup-content']).toEqual({ exclude: [secureStore, media] });
+    expect(legacyRules['full-backup-content']).toEqual({ exclude });
     expect(rules).toEqual({
-      'cloud-backup': [{ exclude: [secureStore, media] }],
+      'cloud-backup': [{ exclude }],
       'device-transfer': [{ exclude: [secureStore] }],
     });
   });

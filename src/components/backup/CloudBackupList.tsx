@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
 import { useConfirmation } from '@/components/ui/ConfirmationSheet';
 import { Icon } from '@/components/ui/Icon';
 import { MessageView } from '@/components/ui/MessageView';
@@ -53,7 +52,7 @@ export function CloudBackupList({ onSelect }: { onSelect(name: string): void }) 
       <View key={file.name} style={styles.backup}>
         <View style={styles.details}>
           <Row
-            icon="cloud-download-outline"
+            icon="time-outline"
             label={instant}
             description={joinDetails(
               t('common.bookCount', { count: file.bookCount }),
@@ -112,7 +111,13 @@ export function CloudBackupList({ onSelect }: { onSelect(name: string): void }) 
   }
   return (
     <>
-      <AppText color="mutedText">{t('backup.cloud.chooseMessage')}</AppText>
+      <View>
+        <MessageView
+          icon="cloud-download-outline"
+          title={t('backup.cloud.chooseTitle', { provider })}
+          message={t('backup.cloud.chooseMessage')}
+        />
+      </View>
       {[...groupItems(query.data, (file) => file.installId)].map(([installId, files]) => (
         <RowGroup
           key={installId}

@@ -14,7 +14,7 @@ import { goals } from '../schema/stats';
 import { bookColumns } from './bookRepository';
 import { readSetting } from './settingRepository';
 
-const PAGE_SIZE = 1_000;
+const PAGE_SIZE = 500;
 const TABLES: Record<keyof LibraryRecords, SQLiteTable> = {
   books,
   reads,
@@ -29,6 +29,10 @@ const TABLES: Record<keyof LibraryRecords, SQLiteTable> = {
 export async function readLibraryRevision(executor: Executor): Promise<number> {
   const [row] = await executor.values<[number]>(sql`select revision from library_revision`);
   return row?.[0] ?? 0;
+}
+
+export async function hasBooks(executor: Executor): Promise<boolean> {
+  return (await executor.values(sql`select 1 from ${books} limit 1`)).length > 0;
 }
 
 export async function countStoredRecords(executor: Executor): Promise<RecordCounts> {

@@ -2,18 +2,14 @@ import { groupItems } from '../collections';
 import { DAY_MS, HOUR_MS } from '../localDate';
 
 const LARGE_BACKUP_BYTES = 20_000_000;
-const GENERATION_AGES_MS = [DAY_MS, 7 * DAY_MS, 30 * DAY_MS];
-const FILE_NAME_PATTERN = /^hushleaf-([\da-z]+)-([\da-z]+)-(\d{1,14})-(\d+)b-(\d+)m\.json$/;
+const WEEK_MS = 7 * DAY_MS;
+const GENERATION_AGES_MS = [DAY_MS, WEEK_MS, 30 * DAY_MS];
+const FILE_NAME_PATTERN = /^hushleaf-([\da-z]+)-[\da-z]+-(\d{1,14})-(\d+)b-(\d+)m\.json$/;
 
-/** The backups of one library on one install. An install deletes only files of its own series. */
-interface BackupSeries {
-  installId: string;
-  libraryId: string;
-}
-
-/** What a cloud file's name says. */
-export interface CloudBackup extends BackupSeries {
+/** The metadata encoded in a cloud file's name. */
+export interface CloudBackup {
   name: string;
+  installId: string;
   createdAt: number;
   bookCount: number;
   mediaCount: number;
@@ -24,54 +20,61 @@ export function toShortId(uuid: string): string {
   return uuid.slice(-12).toLowerCase();
 }
 
-function isSameSeries(left: BackupSeries, right: BackupSeries): boolean {
-  return left.installId === right.installId && left.libraryId === right.libraryId;
-}
-
-export function createCloudBackup(fields: Omit<CloudBackup, 'name'>): CloudBackup {
-  const { installId, libraryId, createdAt, bookCount, mediaCount } = fields;
-  const name = `hushleaf-${installId}-${libraryId}-${createdAt}-${bookCount}b-${mediaCount}m.json`;
+/** `fileId` makes the name unique, so that no upload replaces a file. */
+export function createCloudBackup(fileId: string, fields: Omit<CloudBackup, 'name'>): CloudBackup {
+  const { installId, createdAt, bookCount, mediaCount } = fields;
+  const name = `hushleaf-${installId}-${fileId}-${createdAt}-${bookCount}b-${mediaCount}m.json`;
   return { ...fields, name };
 }
 
 export function parseCloudFileName(name: string): CloudBackup | null {
-  const [, installId, libraryId, createdAt, bookCount, mediaCount] =
-    FILE_NAME_PATTERN.exec(name) ?? [];
-  if (!installId || !libraryId) return null;
+  const [, installId, createdAt, bookCount, mediaCount] = FILE_NAME_PATTERN.exec(name) ?? [];
+  if (!installId) return null;
   return {
     name,
     installId,
-    libraryId,
     createdAt: Number(createdAt),
     bookCount: Number(bookCount),
     mediaCount: Number(mediaCount),
   };
 }
 
-/**
- * Returns the backups that can be deleted now that `latest` is uploaded. In each age range the
- * oldest backup stays, so that it ages into the next range; beyond a month the newest stays. The
- * backup with the most books also stays while `latest` has fewer than half as many.
- */
-export function selectExpiredBackups<Backup extends CloudBackup & { isUploaded: boolean }>(
-  backups: Backup[],
-  latest: CloudBackup,
-): Backup[] {
-  const candidates = backups
-    .filter((backup) => isSameSeries(backup, latest) && backup.name !== latest.name)
-    .sort((left, right) => right.createdAt - left.createdAt);
-  const uploadedBackups = candidates.filter((backup) => backup.isUploaded);
-  const generations = groupItems(uploadedBackups, (backup) =>
-    GENERATION_AGES_MS.findIndex((ageMs) => latest.createdAt - backup.createdAt < ageMs),
+/** Returns the generations to keep among `backups`, which were uploaded before `latest`. */
+function selectGenerations<Backup extends CloudBackup>(backups: Backup[], latest: Backup) {
+  const getAgeMs = (backup: Backup) => latest.createdAt - backup.createdAt;
+  const newestFirst = [...backups].sort((left, right) => right.createdAt - left.createdAt);
+  const ranges = groupItems(
+    newestFirst.filter((backup) => getAgeMs(backup) >= 0),
+    (backup) => GENERATION_AGES_MS.findIndex((ageMs) => getAgeMs(backup) < ageMs),
   );
-  const keptBackups = new Set(
-    [...generations].map(([rangeIndex, group]) => (rangeIndex < 0 ? group[0] : group.at(-1))),
-  );
-  const maxBookCount = Math.max(...uploadedBackups.map((backup) => backup.bookCount));
-  if (latest.bookCount < maxBookCount / 2) {
-    keptBackups.add(uploadedBackups.find((backup) => backup.bookCount === maxBookCount));
+  // The oldest backup of a range ages into the next range. Beyond a month, the newest is kept.
+  const keptBackups = [...ranges].map(([index, group]) => (index < 0 ? group[0] : group.at(-1)));
+  // After the clock was set back, the age of a backup dated in the future is unknown.
+  if (!backups.some((backup) => getAgeMs(backup) >= WEEK_MS)) {
+    keptBackups.push(...backups.filter((backup) => getAgeMs(backup) < 0));
   }
-  return candidates.filter((backup) => !keptBackups.has(backup));
+  for (const field of ['bookCount', 'mediaCount'] as const) {
+    const maxCount = Math.max(...backups.map((backup) => backup[field]));
+    if (latest[field] < maxCount / 2) {
+      keptBackups.push(newestFirst.find((backup) => backup[field] === maxCount));
+    }
+  }
+  return keptBackups;
+}
+
+/** Returns the files that can be deleted from `series`, which is in upload order. */
+export function selectExpiredBackups<Backup extends CloudBackup & { isUploaded: boolean }>(
+  series: Backup[],
+): Backup[] {
+  const latest = series.at(-1);
+  const earlierBackups = series.slice(0, -1);
+  // Of the queued files, the first has made the most progress and the last is the most current.
+  if (!latest?.isUploaded) return earlierBackups.filter((backup) => !backup.isUploaded).slice(1);
+  const keptBackups = selectGenerations(
+    earlierBackups.filter((backup) => backup.isUploaded),
+    latest,
+  );
+  return earlierBackups.filter((backup) => !keptBackups.includes(backup));
 }
 
 /** Returns why an automatic backup has to wait, or null. `elapsedMs` is the time since the last. */

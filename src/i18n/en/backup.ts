@@ -25,7 +25,8 @@ export const backup = {
     },
     thisPhone: 'This phone',
     otherPhone: 'Another phone or an earlier install',
-    chooseMessage: 'Choose a backup to see what it holds. Nothing changes until you confirm.',
+    chooseTitle: 'Your {{provider}} backups',
+    chooseMessage: 'Choose one to see what it holds. Nothing changes until you confirm.',
     noneTitle: 'No backups found',
     noneMessage:
       'Check that this phone uses the same {{provider}} account as before. On a new phone, backups can take a few minutes to appear.',

@@ -48,5 +48,9 @@ export function createCloudStorage(): CloudStorage {
         onProgress,
       ),
     deleteFile: (name) => runFileOperation(name, () => cloudStorageModule.deleteFile(name)),
+    async runBackgroundTask(task) {
+      await cloudStorageModule.beginBackgroundTask();
+      return task().finally(() => cloudStorageModule.endBackgroundTask());
+    },
   };
 }

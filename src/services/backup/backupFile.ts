@@ -42,13 +42,16 @@ async function forEachBlock(
   }
 }
 
-/** Streams `snapshot` and those of its media files that exist to `targetPath`. */
+/**
+ * Streams `snapshot` and those of its media files that exist to `targetPath`.
+ * @returns The number of media files written.
+ */
 export async function writeBackupFile(
   files: FileStore,
   snapshot: LibrarySnapshot,
   targetPath: string,
   checkpoint: Checkpoint,
-): Promise<void> {
+): Promise<number> {
   const sections = RECORD_SECTIONS.map((name) => ({
     name,
     batches: splitIntoBatches<object>(snapshot.records[name], RECORDS_PER_WRITE),
@@ -56,6 +59,7 @@ export async function writeBackupFile(
   const mediaPaths = collectMediaPaths(snapshot);
   const stepCount = sections.reduce((sum, { batches }) => sum + batches.length, mediaPaths.size);
   let stepIndex = 0;
+  let mediaCount = 0;
 
   const encoder = createBackupEncoder();
   const writer = await files.openWriter(targetPath);
@@ -78,9 +82,11 @@ export async function writeBackupFile(
         await checkpoint((stepIndex + offset / (byteCount || 1)) / stepCount);
       });
       stepIndex++;
+      mediaCount++;
     }
     await writer.write(encoder.encodeSectionEnd());
     await writer.write(encoder.encodeTrailer());
+    return mediaCount;
   } finally {
     await writer.close();
   }

@@ -14,7 +14,7 @@ import { createRestoreService, type RestoreDependencies } from './restoreService
 export function createBackupService(
   dependencies: CloudBackupDependencies &
     RestoreDependencies &
-    Dependencies<'documentPicker' | 'flagStorage' | 'sharing'>,
+    Dependencies<'documentPicker' | 'sharing'>,
 ) {
   const { analytics, clock, database, documentPicker, files, media, sharing } = dependencies;
   // A restore deletes media files, so it must not overlap with the writing of a backup.

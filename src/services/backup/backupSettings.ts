@@ -21,10 +21,15 @@ export interface RestorePoint {
   bookCount: number;
 }
 
+export interface Upload extends CloudBackup {
+  /** The library revision that the file holds. */
+  revision: number;
+  isUploaded: boolean;
+}
+
 export const backupSettings = {
-  /** Null until the first upload, and again once the library is replaced or deleted. */
-  libraryId: defineSetting<string | null>('backupLibraryId', null),
-  lastUpload: defineSetting<(CloudBackup & { revision: number }) | null>('backupLastUpload', null),
+  /** This library's uploads, oldest first. Emptied when the library is replaced or deleted. */
+  series: defineSetting<Upload[]>('backupSeries', []),
   /** Why the last attempt uploaded nothing. */
   problem: defineSetting<CloudProblem | null>('backupProblem', null),
   isRestoreOfferDue: defineSetting('backupIsRestoreOfferDue', true),

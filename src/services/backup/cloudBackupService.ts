@@ -1,30 +1,28 @@
 import {
-  countStoredRecords,
+  hasBooks,
   listReferencedMedia,
   readLibraryRevision,
 } from '@/db/repositories/backupRepository';
 import { readSetting, writeSetting } from '@/db/repositories/settingRepository';
 import { AppError, hasErrorCode } from '@/domain/appError';
-import {
-  createCloudBackup,
-  findDeferralReason,
-  parseCloudFileName,
-  selectExpiredBackups,
-  toShortId,
-} from '@/domain/backup/cloudBackups';
-import { collectMediaPaths } from '@/domain/backup/librarySnapshot';
+import { createCloudBackup, findDeferralReason, toShortId } from '@/domain/backup/cloudBackups';
 import { createSerialQueue, type SerialQueue } from '@/domain/serialQueue';
 import { appSettings, type Setting } from '@/domain/settings';
 import { CloudStorageError } from '@/platform/cloudStorage';
-import { createCheckpoint, scaleCheckpoint, type TaskOptions } from '../cooperativeScheduling';
+import {
+  type Checkpoint,
+  createCheckpoint,
+  scaleCheckpoint,
+  type TaskOptions,
+} from '../cooperativeScheduling';
 import type { Dependencies } from '../serviceContext';
 import { writeBackupFile } from './backupFile';
+import { createBackupSeries } from './backupSeries';
 import { BACKUP_SCOPE, backupSettings, WORK_DIRECTORY } from './backupSettings';
 import { rethrowCloudError } from './cloudErrors';
 import { readSnapshot } from './readSnapshot';
-import { saveBackupSwitch } from './recoveryFlags';
+import { saveBackupSwitch } from './recoveryState';
 
-const INSTALL_ID_KEY = 'installId';
 const BASE64_EXPANSION = 4 / 3;
 
 export type CloudBackupDependencies = Dependencies<
@@ -34,14 +32,15 @@ export type CloudBackupDependencies = Dependencies<
   | 'database'
   | 'files'
   | 'flagStorage'
+  | 'lifecycle'
   | 'media'
   | 'network'
   | 'secureStorage'
 >;
 
 interface UploadOptions extends Pick<TaskOptions, 'onProgress'> {
-  /** Called with the size of the written file. True skips the upload. */
-  shouldDefer?(byteCount: number): Promise<boolean>;
+  /** Whether the schedule and the kind of network can defer the upload. */
+  isAutomatic?: boolean;
 }
 
 /** `enqueueFileTask` serializes the tasks that read or replace the library's files. */
@@ -49,18 +48,20 @@ export function createCloudBackupService(
   dependencies: CloudBackupDependencies,
   enqueueFileTask: SerialQueue,
 ) {
-  const { clock, cloudStorage, createId, database, files, media, network, secureStorage } =
+  const { clock, cloudStorage, createId, database, files, lifecycle, media, network } =
     dependencies;
-  const enqueueUpload = createSerialQueue();
-  const enqueueIdTask = createSerialQueue();
+  const series = createBackupSeries(dependencies);
+  const enqueue = createSerialQueue();
+  const enqueueUpload: SerialQueue = (task) => enqueue(() => cloudStorage.runBackgroundTask(task));
 
-  const getInstallId = () =>
-    enqueueIdTask(async () => {
-      const storedId = await secureStorage.getItem(INSTALL_ID_KEY);
-      const installId = storedId ?? toShortId(createId());
-      if (!storedId) await secureStorage.setItem(INSTALL_ID_KEY, installId);
-      return installId;
-    });
+  let isInBackground = false;
+  lifecycle.subscribe((state) => (isInBackground = state === 'background'));
+
+  /** Android fires no timer in the background, so yielding there would suspend the backup. */
+  function createForegroundCheckpoint(options?: TaskOptions): Checkpoint {
+    const checkpoint = createCheckpoint(options);
+    return async (fraction) => (isInBackground ? undefined : checkpoint(fraction));
+  }
 
   const saveSetting = <Value>(setting: Setting<Value>, value: NoInfer<Value>) =>
     database.write(async (executor) => {
@@ -71,77 +72,58 @@ export function createCloudBackupService(
   const dismissRestoreOffer = () => saveSetting(backupSettings.isRestoreOfferDue, false);
 
   async function getCloudStatus() {
-    const installId = await getInstallId();
-    return database.read(async (executor) => {
-      const upload = await readSetting(executor, backupSettings.lastUpload);
-      const libraryId = await readSetting(executor, backupSettings.libraryId);
-      // A database that the system moved to a new phone describes the old phone's uploads.
-      const lastUpload =
-        upload?.installId === installId && upload.libraryId === libraryId ? upload : null;
-      return {
-        lastUpload,
-        libraryId,
-        isEnabled: await readSetting(executor, appSettings.backupEnabled),
-        isChanged: lastUpload?.revision !== (await readLibraryRevision(executor)),
-        isLibraryEmpty: (await countStoredRecords(executor)).books === 0,
-        isRestoreOfferDue: await readSetting(executor, backupSettings.isRestoreOfferDue),
-        problem: await readSetting(executor, backupSettings.problem),
-      };
-    });
-  }
-
-  /** Lists every install's files, newest first, including those still queued on this phone. */
-  async function listBackupFiles() {
-    const installId = await getInstallId();
-    return (await cloudStorage.listFiles())
-      .flatMap((file) => {
-        const backup = parseCloudFileName(file.name);
-        return backup
-          ? { ...file, ...backup, isFromThisPhone: backup.installId === installId }
-          : [];
-      })
-      .sort((left, right) => right.createdAt - left.createdAt);
+    const lastUpload = await series.findLastUpload();
+    return database.read(async (executor) => ({
+      lastUpload,
+      isEnabled: await readSetting(executor, appSettings.backupEnabled),
+      isChanged: lastUpload?.revision !== (await readLibraryRevision(executor)),
+      isLibraryEmpty: !(await hasBooks(executor)),
+      isRestoreOfferDue: await readSetting(executor, backupSettings.isRestoreOfferDue),
+      problem: await readSetting(executor, backupSettings.problem),
+    }));
   }
 
   const listUploadedBackups = async () =>
-    (await listBackupFiles()).filter((file) => file.isUploaded);
+    (await series.listBackupFiles()).filter((file) => file.isUploaded);
 
-  async function writeUploadFile(path: string, options: UploadOptions) {
-    const checkpoint = createCheckpoint(options);
+  /** Writes the library to `path`. Returns its cloud file name, or null if it is deferred. */
+  async function prepareUpload(path: string, options: UploadOptions): Promise<string | null> {
+    const checkpoint = createForegroundCheckpoint(options);
     const snapshot = await readSnapshot(dependencies, scaleCheckpoint(checkpoint, 0, 0.1));
-    const bookCount = snapshot.records.books.length;
-    if (bookCount === 0) throw new AppError('backupEmptyLibrary');
-    const libraryId = (await getCloudStatus()).libraryId ?? toShortId(createId());
-    await saveSetting(backupSettings.libraryId, libraryId);
-    await writeBackupFile(files, snapshot, path, scaleCheckpoint(checkpoint, 0.1, 0.5));
-    const backup = createCloudBackup({
-      installId: await getInstallId(),
-      libraryId,
-      createdAt: snapshot.createdAt,
-      bookCount,
-      mediaCount: collectMediaPaths(snapshot).size,
+    const { createdAt, records, revision } = snapshot;
+    if (records.books.length === 0) throw new AppError('backupEmptyLibrary');
+    const mediaCount = await writeBackupFile(
+      files,
+      snapshot,
+      path,
+      scaleCheckpoint(checkpoint, 0.1, 0.5),
+    );
+    if (options.isAutomatic && (await shouldDefer((await files.getSize(path)) ?? 0))) return null;
+    const backup = createCloudBackup(toShortId(createId()), {
+      installId: await series.getInstallId(),
+      createdAt,
+      bookCount: records.books.length,
+      mediaCount,
     });
-    return { ...backup, revision: snapshot.revision };
+    await series.addUpload({ ...backup, revision, isUploaded: false });
+    return backup.name;
   }
 
   async function uploadLibrary(options: UploadOptions): Promise<void> {
     const path = `${WORK_DIRECTORY}/${createId()}.json`;
     try {
-      const upload = await enqueueFileTask(() => writeUploadFile(path, options));
-      if (await options.shouldDefer?.((await files.getSize(path)) ?? 0)) return;
-      await cloudStorage.uploadFile(files.getUri(path), upload.name, (fraction) =>
+      const name = await enqueueFileTask(() => prepareUpload(path, options));
+      if (name === null) return;
+      await cloudStorage.uploadFile(files.getUri(path), name, (fraction) =>
         options.onProgress?.(0.5 + fraction / 2),
       );
-      await database.write(async (executor) => {
-        await writeSetting(executor, backupSettings.lastUpload, upload);
-        await writeSetting(executor, backupSettings.problem, null);
-        await writeSetting(executor, backupSettings.isRestoreOfferDue, false);
-      }, BACKUP_SCOPE);
-      // What fails to be deleted here is selected again after the next upload.
-      const expiredBackups = selectExpiredBackups(await listBackupFiles().catch(() => []), upload);
-      await Promise.allSettled(expiredBackups.map(({ name }) => cloudStorage.deleteFile(name)));
+      await series.confirmUpload(name);
+      await saveSetting(backupSettings.problem, null);
+      await dismissRestoreOffer();
     } finally {
       await media.deleteFiles([path]);
+      // A file that is not deleted here is selected again after the next attempt.
+      await series.deleteExpiredBackups().catch(() => undefined);
     }
   }
 
@@ -158,7 +140,7 @@ export function createCloudBackupService(
   }
 
   async function measureEncodedMediaBytes(): Promise<number> {
-    const checkpoint = createCheckpoint();
+    const checkpoint = createForegroundCheckpoint();
     let byteCount = 0;
     for (const path of await database.read(listReferencedMedia)) {
       byteCount += (await files.getSize(path)) ?? 0;
@@ -167,19 +149,21 @@ export function createCloudBackupService(
     return byteCount * BASE64_EXPANSION;
   }
 
-  async function backUpIfDue() {
-    const { isEnabled, isChanged, isLibraryEmpty, isRestoreOfferDue, lastUpload } =
-      await getCloudStatus();
+  async function shouldDefer(byteCount: number): Promise<boolean> {
+    const lastUpload = await series.findLastUpload();
     const elapsedMs = lastUpload ? clock.now() - lastUpload.createdAt : Infinity;
-    async function shouldDefer(byteCount: number): Promise<boolean> {
-      const reason = findDeferralReason({ ...(await network.getState()), elapsedMs, byteCount });
-      if (reason === 'waitingForWifi') await saveSetting(backupSettings.problem, reason);
-      return reason !== null;
-    }
+    const reason = findDeferralReason({ ...(await network.getState()), elapsedMs, byteCount });
+    if (reason === 'waitingForWifi') await saveSetting(backupSettings.problem, reason);
+    return reason !== null;
+  }
 
+  async function backUpIfDue() {
+    const { isEnabled, isLibraryEmpty } = await getCloudStatus();
     if (!isEnabled || (await shouldDefer(0))) return null;
     await assertReachable();
+    // The listing can confirm an upload, so the status is read again.
     const backups = await listUploadedBackups();
+    const { isChanged, isRestoreOfferDue, lastUpload } = await getCloudStatus();
     await saveSetting(backupSettings.problem, null);
     if (isRestoreOfferDue && backups[0]) return backups[0];
     // The last upload is gone if the reader deleted it or changed cloud accounts.
@@ -187,7 +171,7 @@ export function createCloudBackupService(
     if (isLibraryEmpty || isStored) return null;
     if (await shouldDefer(await measureEncodedMediaBytes())) return null;
     await dismissRestoreOffer();
-    await uploadLibrary({ shouldDefer });
+    await uploadLibrary({ isAutomatic: true });
     return null;
   }
 
@@ -232,8 +216,7 @@ export function createCloudBackupService(
 
     async deleteCloudBackup(name: string): Promise<void> {
       await cloudStorage.deleteFile(name).catch(rethrowCloudError);
-      const { lastUpload } = await getCloudStatus();
-      if (lastUpload?.name === name) await saveSetting(backupSettings.lastUpload, null);
+      await series.removeUpload(name);
     },
   };
 }

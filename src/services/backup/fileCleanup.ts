@@ -10,7 +10,7 @@ import {
   STAGING_DIRECTORY,
   WORK_DIRECTORY,
 } from './backupSettings';
-import { isDatabaseReplaced } from './recoveryFlags';
+import { getDatabaseId, ORIGINAL_DATABASE_ID } from './recoveryState';
 
 /** Deletes the files in `directory` except `keptPath`. Never rejects. */
 export async function clearDirectory(
@@ -28,13 +28,14 @@ export async function clearDirectory(
  * because a file is stored before its record is, and another app may still be reading an export.
  */
 export async function removeUnusedFiles(
-  dependencies: Dependencies<'database' | 'files' | 'flagStorage' | 'media'>,
+  dependencies: Dependencies<'database' | 'files' | 'media'>,
 ): Promise<void> {
-  const { database, files, flagStorage, media } = dependencies;
+  const { database, files, media } = dependencies;
   // A database that recovery set aside can still refer to any media file.
-  const mediaPaths = (await isDatabaseReplaced(flagStorage))
-    ? []
-    : await files.listFiles(MEDIA_DIRECTORY);
+  const mediaPaths =
+    (await getDatabaseId(files)) === ORIGINAL_DATABASE_ID
+      ? await files.listFiles(MEDIA_DIRECTORY)
+      : [];
   const exportPaths = await files.listFiles(CACHE_DIRECTORY);
 
   const { expiredPaths, restorePoint } = await database.write(async (executor) => {

@@ -54,6 +54,8 @@ export function createRestoreService(dependencies: RestoreDependencies, enqueue:
 
   function stageBackup(path: string, sourceKind: BackupSource['kind'], checkpoint: Checkpoint) {
     return enqueue(async () => {
+      // A call that was cancelled during its transfer must not clear the staging of a later one.
+      await checkpoint(0);
       await clearStaging();
       try {
         stagedRestore = { ...(await stageBackupFile(files, path, checkpoint)), sourceKind };
@@ -98,7 +100,7 @@ export function createRestoreService(dependencies: RestoreDependencies, enqueue:
       await writeSetting(executor, appSettings.background, background);
       await writeSetting(executor, backupSettings.restorePoint, restorePoint);
       // A new series, so that uploads of this library never expire those of the replaced one.
-      await writeSetting(executor, backupSettings.libraryId, null);
+      await writeSetting(executor, backupSettings.series, []);
       await writeSetting(executor, backupSettings.problem, null);
       await writeSetting(executor, backupSettings.isRestoreOfferDue, false);
     });
@@ -147,7 +149,9 @@ export function createRestoreService(dependencies: RestoreDependencies, enqueue:
       const path = `${WORK_DIRECTORY}/${createId()}.json`;
       try {
         if (source.kind === 'file') {
-          await files.copyFromUri(source.uri, path);
+          await files
+            .copyFromUri(source.uri, path)
+            .finally(() => media.deleteTemporaryFile(source.uri));
           return await stageBackup(path, source.kind, checkpoint);
         }
         // Creates the directory, which a download requires.
@@ -157,7 +161,6 @@ export function createRestoreService(dependencies: RestoreDependencies, enqueue:
             options?.onProgress?.(fraction / 2),
           )
           .catch(rethrowCloudError);
-        await checkpoint(0.5);
         return await stageBackup(path, source.kind, scaleCheckpoint(checkpoint, 0.5, 1));
       } finally {
         await media.deleteFiles([path]);
@@ -205,6 +208,7 @@ export function createRestoreService(dependencies: RestoreDependencies, enqueue:
           await clearDirectory(dependencies, directory);
         }
         await clearStaging();
+        await media.deleteAllTemporaryFiles();
         await sessions.refreshStatus();
       }),
   };

@@ -25,8 +25,6 @@ export async function createBackupTestApp(library?, options?) {
     backup,
     prepareText,
     restoreText: async (text) => backup.applyRestore(await prepareText(text)),
-    restoreFromCloud: async (name) =>
-      backup.applyRestore(await backup.prepareRestore({ kind: 'cloud', name })),
     listLocalPaths: () =>
       [...device.files.blobs.keys()].filter((path) => !path.startsWith('account:')).sort(),
 

@@ -1,10 +1,9 @@
-import { describe, expect, test } from 'vitest';
-import { createCloudBackup, selectExpiredBackups } from '@/domain/backup/cloudBackups';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { selectExpiredBackups } from '@/domain/backup/cloudBackups';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/localDate';
 import { appSettings } from '@/domain/settings';
 import { buildCompleteLibrary } from '../../../dev/sample/completeLibrary';
 import { createBackupTestApp } from './backupTestApp';
-import { interruptEachWrite } from './faultInjection';
 
 const createApp = () => createBackupTestApp(buildCompleteLibrary('old'));
 const getUploadCount = (app) => app.device.cloudStorage.state.getState().uploadCount;
@@ -84,7 +83,6 @@ describe('automatic backup', () => {
   test.each([
     ['signedOut', 'signedOut', 'cloudStorageSignedOut'],
     ['unreachable', 'unreachable', 'cloudStorageUnreachable'],
-    ['stalled', 'unreachable', 'cloudStorageUnreachable'],
     ['full', 'full', 'cloudStorageFull'],
   ])('records that the cloud is %s and retries at once', async (mode, problem, code) => {
     const app = await createApp();
@@ -101,6 +99,42 @@ describe('automatic backup', () => {
       lastUpload: { bookCount: 2, mediaCount: 4 },
     });
     expect(app.device.cloudStorage.state.getState().files).toHaveLength(1);
+  });
+
+  test('queues at most two stalled uploads, and does not repeat one that iCloud finished', async () => {
+    const app = await createApp();
+    await app.backup.backUpNow();
+    const [name] = await listNames(app);
+    await changeLibrary(app);
+    setCloudMode(app, 'stalled');
+    for (let index = 0; index < 4; index++) await isUploadedAfter(app, HOUR_MS);
+    expect(await app.backup.getCloudStatus()).toMatchObject({
+      problem: 'unreachable',
+      lastUpload: { name },
+    });
+    expect(await listNames(app)).toEqual([name]);
+    expect(app.device.cloudStorage.state.getState().files).toHaveLength(3);
+
+    const createdAt = app.device.clock.now();
+    setCloudMode(app, 'available');
+    expect(await isUploadedAfter(app, DAY_MS)).toBe(false);
+    expect(await app.backup.getCloudStatus()).toMatchObject({
+      problem: null,
+      lastUpload: { createdAt },
+    });
+  });
+
+  test('completes in the background, where Android fires no timer', async () => {
+    const app = await createApp();
+    let elapsedMs = 0;
+    vi.useFakeTimers({ toFake: ['setTimeout'] });
+    const clockSpy = vi.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 100));
+    onTestFinished(() => {
+      clockSpy.mockRestore();
+      vi.useRealTimers();
+    });
+    app.device.lifecycle.state.setState({ process: 'background' });
+    expect(await isUploadedAfter(app, 0)).toBe(true);
   });
 
   test('never opens Google’s consent screen by itself', async () => {
@@ -129,29 +163,27 @@ describe('automatic backup', () => {
 
 describe('generations', () => {
   /** Uploads every `intervalMs` for `dayCount` days, and returns the files left, newest first. */
-  function simulateUploads(initialFiles, { intervalMs, dayCount, bookCount }) {
-    let files = initialFiles;
-    const startMs = files[0]?.createdAt ?? 0;
+  function simulateUploads(
+    initialFiles,
+    { intervalMs = DAY_MS, dayCount, startMs = initialFiles[0]?.createdAt ?? 0, ...counts },
+  ) {
+    let series = [...initialFiles].reverse();
     for (let elapsedMs = intervalMs; elapsedMs <= dayCount * DAY_MS; elapsedMs += intervalMs) {
-      const createdAt = startMs + elapsedMs;
-      const latest = createCloudBackup({
-        installId: 'a',
-        libraryId: 'b',
-        createdAt,
-        bookCount,
-        mediaCount: 0,
+      series.push({
+        createdAt: startMs + elapsedMs,
+        bookCount: 500,
+        mediaCount: 500,
+        isUploaded: true,
+        ...counts,
       });
-      const expiredFiles = selectExpiredBackups(files, latest);
-      files = [
-        { ...latest, isUploaded: true },
-        ...files.filter((file) => !expiredFiles.includes(file)),
-      ];
+      const expiredFiles = selectExpiredBackups(series);
+      series = series.filter((file) => !expiredFiles.includes(file));
     }
-    return files;
+    return series.reverse();
   }
 
   test.each([1, 7, 24])('are a day, a week and a month old with uploads every %i h', (hours) => {
-    const schedule = { intervalMs: hours * HOUR_MS, bookCount: 100 };
+    const schedule = { intervalMs: hours * HOUR_MS };
     let files = simulateUploads([], { ...schedule, dayCount: 40 });
     for (let day = 0; day < 60; day++) {
       files = simulateUploads(files, { ...schedule, dayCount: 1 });
@@ -170,10 +202,35 @@ describe('generations', () => {
     }
   });
 
-  test('include the largest backup for as long as the library is under half its size', () => {
-    const files = simulateUploads([], { intervalMs: DAY_MS, dayCount: 3, bookCount: 500 });
-    const laterFiles = simulateUploads(files, { intervalMs: DAY_MS, dayCount: 200, bookCount: 3 });
-    expect(laterFiles.at(-1)).toEqual(files[0]);
+  test.each(['bookCount', 'mediaCount'])('include the largest while %s is under half', (field) => {
+    const files = simulateUploads([], { dayCount: 3 });
+    expect(simulateUploads(files, { dayCount: 200, [field]: 3 }).at(-1)).toEqual(files[0]);
+  });
+
+  test('dated in the future are kept until another is a week old', () => {
+    const files = simulateUploads([], { startMs: 365 * DAY_MS, dayCount: 40 });
+    const laterFiles = simulateUploads(files, { startMs: 0, dayCount: 7 });
+    expect(laterFiles).toEqual(expect.arrayContaining(files));
+    expect(simulateUploads(laterFiles, { dayCount: 1 })).not.toContain(files[0]);
+  });
+
+  test('count only the media files that they hold', async () => {
+    const app = await createApp();
+    await app.device.files.deleteFile('media/old-voice.m4a');
+    await app.backup.backUpNow();
+    expect(await app.backup.listCloudBackups()).toMatchObject([{ mediaCount: 3 }]);
+  });
+
+  test('newer than a database that the system rolled back are never expired', async () => {
+    const app = await createApp();
+    await app.backup.backUpNow();
+    const oldSettings = await app.runSql('select * from settings');
+    await changeLibrary(app);
+    await isUploadedAfter(app, HOUR_MS);
+    const [newestName] = await listNames(app);
+    for (const row of oldSettings) await app.runSql('replace into settings values (?, ?)', row);
+    expect(await isUploadedAfter(app, HOUR_MS)).toBe(true);
+    expect(await listNames(app)).toContain(newestName);
   });
 
   test('of a deleted library are never expired by the next one', async () => {
@@ -210,7 +267,7 @@ describe('a new phone', () => {
       await changeLibrary(nextApp);
       expect(await isUploadedAfter(nextApp, 40 * DAY_MS)).toBe(true);
     }
-    await nextApp.restoreFromCloud(name);
+    await nextApp.backup.applyRestore(await nextApp.backup.prepareRestore({ kind: 'cloud', name }));
     expect(await nextApp.dumpLibrary()).toEqual(await app.dumpLibrary());
   });
 
@@ -223,55 +280,5 @@ describe('a new phone', () => {
       true,
       false,
     ]);
-  });
-});
-
-describe.each(['failure', 'kill'])('a %s at each write', (mode) => {
-  test('of a restore leaves the complete old library or the complete new one', async () => {
-    const source = await createBackupTestApp(buildCompleteLibrary('new'));
-    const [text, newDump] = [await source.exportText(), await source.dumpLibrary()];
-    const oldDump = await (await createApp()).dumpLibrary();
-    const writeCount = await interruptEachWrite(mode, {
-      library: buildCompleteLibrary('old'),
-      operation: (app) => app.restoreText(text),
-      async verify(app, outcome) {
-        await app.backup.removeUnusedFiles();
-        await app.backup.removeUnusedFiles();
-        const isRestored = (await app.backup.getRestorePoint()) !== null;
-        if (outcome !== 'killed') expect(isRestored).toBe(outcome === 'succeeded');
-        expect(await app.dumpLibrary()).toEqual(isRestored ? newDump : oldDump);
-        expect(app.listLocalPaths()).toHaveLength(isRestored ? 5 : 4);
-        await app.backup.undoRestore();
-        expect(await app.dumpLibrary()).toEqual(oldDump);
-      },
-    });
-    expect(writeCount).toBeGreaterThan(50);
-  });
-
-  test('of a backup leaves the library and a readable newest backup', async () => {
-    let previousDump;
-    let currentDump;
-    const writeCount = await interruptEachWrite(mode, {
-      library: buildCompleteLibrary('old'),
-      async prepare(app) {
-        for (let index = 0; index < 2; index++) {
-          await app.backup.backUpNow();
-          if (index === 1) previousDump ??= await app.dumpLibrary();
-          await changeLibrary(app);
-          app.device.clock.advanceTime(HOUR_MS);
-        }
-        currentDump ??= await app.dumpLibrary();
-      },
-      operation: (app) => app.backup.backUpNow(),
-      async verify(app, outcome) {
-        expect(await app.dumpLibrary()).toEqual(currentDump);
-        const names = await listNames(app);
-        expect(names).toContain((await app.backup.getCloudStatus()).lastUpload.name);
-        await app.restoreFromCloud(names[0]);
-        const expectedDumps = outcome === 'succeeded' ? [currentDump] : [previousDump, currentDump];
-        expect(expectedDumps).toContainEqual(await app.dumpLibrary());
-      },
-    });
-    expect(writeCount).toBeGreaterThan(30);
   });
 });

@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import fc from 'fast-check';
 import { MEDIA_CHUNK_BYTES } from '@/domain/backup/backupEncoder';
 import { BOOK_FORMATS, BOOK_SOURCES } from '@/domain/books/book';
@@ -113,7 +114,7 @@ function buildLibrary({ books, goals, background }) {
   const media = {};
   function addMedia(bytes) {
     if (!bytes) return null;
-    const path = `media/file-${Object.keys(media).length}.bin`;
+    const path = `media/file-${Object.keys(media).length}-${crc32(bytes)}.bin`;
     media[path] = bytes;
     return path;
   }
