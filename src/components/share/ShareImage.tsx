@@ -14,7 +14,6 @@ import { StackArtwork } from './StackArtwork';
 
 export const SHARE_ASPECT_RATIO = SHARE_IMAGE_PIXELS.width / SHARE_IMAGE_PIXELS.height;
 const DESIGN_WIDTH = 360;
-const ARTWORK_AREA = { width: 324, height: 336 };
 const ARTWORKS = { shelf: ShelfArtwork, stack: StackArtwork };
 
 export interface ShareImageProps {
@@ -78,9 +77,7 @@ export const ShareImage = memo(function ShareImage({
           {renderText(heading, 'extraBold', 28)}
           {renderText(summary, 'medium', 13)}
         </View>
-        <View style={{ width: ARTWORK_AREA.width * unit }}>
-          <Artwork books={books} area={ARTWORK_AREA} unit={unit} />
-        </View>
+        <Artwork books={books} unit={unit} />
         <View style={[styles.brand, { gap: 6 * unit }]}>
           <LeafMark size={15 * unit} color="text" />
           {renderText(t('common.appName'), 'semibold', 12)}

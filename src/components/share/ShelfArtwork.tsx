@@ -1,41 +1,21 @@
-import { StyleSheet, View } from 'react-native';
-import { MAX_SPINE_HEIGHT, type SpineBook } from '@/domain/books/spineLayout';
-import { SPINE_GAP } from '@/domain/books/spineRows';
-import { arrangeShelves, type Size } from '@/domain/share/bookArrangement';
-import { Spine } from '../books/Spine';
-import { ScaledBoard } from './ScaledBoard';
+import { getSpineTextColor } from '@/domain/books/spineColor';
+import { arrangeShelves } from '@/domain/share/bookArrangement';
+import { SpineLettering } from '../books/Spine';
+import { ArtworkCanvas, type ArtworkProps } from './ArtworkCanvas';
 
-const BOARD_HEIGHT = 9;
-const ROW_HEIGHT = MAX_SPINE_HEIGHT + BOARD_HEIGHT + 12;
-const BOARD_OVERHANG = 8;
-
-export interface ArtworkProps {
-  books: SpineBook[];
-  /** In design units. */
-  area: Size;
-  /** Points per design unit. */
-  unit: number;
-}
-
-export function ShelfArtwork({ books, area, unit }: ArtworkProps) {
-  const arrangement = arrangeShelves(
-    books,
-    { ...area, width: area.width - 2 * BOARD_OVERHANG },
-    ROW_HEIGHT,
+export function ShelfArtwork({ books, unit }: ArtworkProps) {
+  const arrangement = arrangeShelves(books);
+  return (
+    <ArtworkCanvas arrangement={arrangement} unit={unit}>
+      {arrangement.spines.map((spine, index) => (
+        <SpineLettering
+          key={index}
+          layout={spine}
+          origin={spine}
+          color={getSpineTextColor(spine.color)}
+          scale={arrangement.scale * unit}
+        />
+      ))}
+    </ArtworkCanvas>
   );
-  const scale = arrangement.scale * unit;
-  return arrangement.rows.map((row, rowIndex) => (
-    <View key={rowIndex} style={{ height: ROW_HEIGHT * scale }}>
-      <View style={[styles.spines, { gap: SPINE_GAP * scale }]}>
-        {row.map((book, index) => (
-          <Spine key={index} book={book} scale={scale} />
-        ))}
-      </View>
-      <ScaledBoard height={BOARD_HEIGHT * scale} />
-    </View>
-  ));
 }
-
-const styles = StyleSheet.create({
-  spines: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
-});

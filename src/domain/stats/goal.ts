@@ -27,6 +27,10 @@ export function getGoalStatus(goal: Goal, finishedCount: number, today: LocalDat
 
   const elapsedDayCount = Math.max(0, countDaysBetween(start, today) + 1);
   const yearDayCount = countDaysBetween(start, end) + 1;
-  const lead = finishedCount - Math.floor((goal.targetBooks * elapsedDayCount) / yearDayCount);
-  return { status: lead > 0 ? 'ahead' : lead < 0 ? 'behind' : 'onSchedule', count: Math.abs(lead) };
+  const scheduleDifference =
+    finishedCount - Math.floor((goal.targetBooks * elapsedDayCount) / yearDayCount);
+  return {
+    status: scheduleDifference > 0 ? 'ahead' : scheduleDifference < 0 ? 'behind' : 'onSchedule',
+    count: Math.abs(scheduleDifference),
+  };
 }
