@@ -13,6 +13,7 @@ import type { Background } from '@/domain/pro/background';
 import { useChosenBackgroundQuery, useIsPro } from '@/hooks/queries/proQueries';
 import { showToast } from '@/hooks/toasts';
 import { useAction } from '@/hooks/useAction';
+import { useTemporaryFile } from '@/hooks/useTemporaryFile';
 import type { ScreenProps } from '@/navigation/routes';
 
 export function ShelfBackgroundScreen({ navigation }: ScreenProps<'ShelfBackground'>) {
@@ -26,6 +27,7 @@ export function ShelfBackgroundScreen({ navigation }: ScreenProps<'ShelfBackgrou
   const selection = draft ?? saved;
   const isLocked = !isPro && selection.name !== 'none';
 
+  useTemporaryFile(pickedPhoto?.name === 'photo' ? pickedPhoto.uri : null);
   const pickPhoto = useAction(async () => {
     const photo = await device.photos.pickPhoto();
     if (!photo) return;

@@ -1,31 +1,10 @@
 /** Text rules shared by indexing and querying. Changing one requires a new catalogue import. */
+import { foldLetters } from '@hushleaf/contract/letterFolding';
 
 /** Keeps every token far below the size limit of an index entry. */
 const MAX_TOKEN_LENGTH = 48;
 const MIN_ACRONYM_LENGTH = 4;
 
-/** Letters that NFKD does not decompose, and letter variants that typists interchange. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ħ: 'h',
-  ı: 'i',
-  ς: 'σ',
-  '\u0649': '\u064a', // alef maksura to yeh
-  '\u06cc': '\u064a', // Farsi yeh to yeh
-  '\u06a9': '\u0643', // keheh to kaf
-  '\u0629': '\u0647', // teh marbuta to heh
-  '\u0671': '\u0627', // alef wasla to alef
-  '\u0901': '\u0902', // candrabindu to anusvara
-  '&': ' and ',
-};
-const REPLACED_LETTER_PATTERN = new RegExp(Object.keys(LETTER_REPLACEMENTS).join('|'), 'g');
 /** Text that folding changes only in case. */
 const PLAIN_TEXT_PATTERN = /^[\w .,:;'!?()-]*$/;
 const APOSTROPHE_PATTERN = /[`´‘’′\u02b9-\u02bf]/g;
@@ -51,12 +30,12 @@ const SUBTITLE_PATTERN = /(?<=\S)(?:\s*[:;]\s|[：（]|\s[-–—/]\s|\s\(|,\sor
 
 function foldText(text: string): string {
   if (PLAIN_TEXT_PATTERN.test(text)) return text.toLowerCase();
-  return text
+  const unmarkedText = text
     .replace(APOSTROPHE_PATTERN, "'")
     .normalize('NFKD')
     .toLowerCase()
-    .replace(OPTIONAL_MARK_PATTERN, '')
-    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(OPTIONAL_MARK_PATTERN, '');
+  return foldLetters(unmarkedText)
     .replace(KATAKANA_PATTERN, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET))
     .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
     .normalize('NFC');

@@ -1,20 +1,8 @@
+import { foldLetters } from '@hushleaf/contract/letterFolding';
+
 const IGNORED_PATTERN = /[\u0300-\u036f'’]/g;
 const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}+#]+/gu;
 const NAME_SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|phd|md)$/i;
-/** Letters that have no Unicode decomposition, as they are typed on a keyboard without them. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ı: 'i',
-  ς: 'σ',
-};
-const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 export function collapseWhitespace(text: string): string {
   // A single space is not matched, so text that is already collapsed is not copied.
@@ -35,9 +23,7 @@ export function toTextKey(text: string): string {
 
 /** Like `toTextKey`, and also folds letters such as ø and ß. For searching and sorting. */
 export function toSearchKey(text: string): string {
-  return toTextKey(text)
-    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .trim();
+  return foldLetters(toTextKey(text)).trim();
 }
 
 /** Returns a key under which "J.R.R. Tolkien" and "Tolkien, J. R. R." are equal. */
