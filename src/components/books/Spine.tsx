@@ -95,15 +95,10 @@ export function SpinePaths({
 }
 
 /** A shaded spine with its ornament and no lettering. */
-export function SpineShape({ scale = 1, ...spine }: SpineAppearance & { scale?: number }) {
+export function SpineShape(spine: SpineAppearance) {
   const shadingId = useId();
   return (
-    <Svg
-      width={Math.ceil(spine.width * scale)}
-      height={Math.ceil(spine.height * scale)}
-      preserveAspectRatio="none"
-      viewBox={`0 0 ${spine.width} ${spine.height}`}
-    >
+    <Svg width={spine.width} height={spine.height}>
       <SpineShading id={shadingId} />
       <SpinePaths {...spine} shadingId={shadingId} />
     </Svg>
@@ -113,7 +108,7 @@ export function SpineShape({ scale = 1, ...spine }: SpineAppearance & { scale?: 
 interface SpineLetteringProps {
   layout: ReturnType<typeof layOutSpine>;
   color: string;
-  scale: number;
+  scale?: number;
   /** The spine's top left corner in its parent, before scaling. */
   origin?: { x: number; y: number };
 }
@@ -122,7 +117,7 @@ interface SpineLetteringProps {
 export function SpineLettering({
   layout,
   color,
-  scale,
+  scale = 1,
   origin = { x: 0, y: 0 },
 }: SpineLetteringProps) {
   const { width, height, title, fontSize, maxLineCount, surname } = layout;
@@ -165,14 +160,14 @@ export function SpineLettering({
   );
 }
 
-/** A book's spine, at `scale` times the size that `layOutSpine` gives. It has no accessible name. */
-export const Spine = memo(function Spine({ book, scale = 1 }: { book: SpineBook; scale?: number }) {
+/** A book's spine, at the size that `layOutSpine` gives. It has no accessible name. */
+export const Spine = memo(function Spine({ book }: { book: SpineBook }) {
   const layout = layOutSpine(book);
   const color = getSpineTextColor(book.spineColor);
   return (
-    <View aria-hidden style={{ width: layout.width * scale, height: layout.height * scale }}>
-      <SpineShape {...layout} scale={scale} color={book.spineColor} ornamentColor={color} />
-      <SpineLettering layout={layout} color={color} scale={scale} />
+    <View aria-hidden style={{ width: layout.width, height: layout.height }}>
+      <SpineShape {...layout} color={book.spineColor} ornamentColor={color} />
+      <SpineLettering layout={layout} color={color} />
     </View>
   );
 });
