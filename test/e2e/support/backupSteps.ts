@@ -17,3 +17,11 @@ export async function chooseBackupFile(app, buffer) {
   ]);
   await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
 }
+
+/** Uploads the library from Settings and returns to the Library. */
+export async function backUpNow(app) {
+  await app.openLink('/settings');
+  await app.pressButton('Back up now');
+  await app.getByText(/^Backed up to/).waitFor();
+  await app.openLink('/');
+}
