@@ -5,13 +5,21 @@ import { ROUTE_NAMES } from './support/routes';
 import { followLink, generateEvents } from './support/walk/events';
 import { createWalker } from './support/walk/walker';
 
+// A long walk: WALK_STEP_COUNT=2000 WALK_SEED=anything npx playwright test randomWalk
 const STEP_COUNT = Number(process.env.WALK_STEP_COUNT ?? 90);
 const SEED = process.env.WALK_SEED ?? 'hushleaf';
 const STEPS_PER_EVENT = 7;
 const STEPS_PER_INVARIANT_CHECK = 25;
 
-async function expectIntactDatabase(app) {
+async function hasUnownedBlock(app) {
+  const isBlocking = await app.panel.getByText('Blocked: nothing').isHidden();
+  const sessions = await app.runSql(`select id from sessions where blocking and state <> 'ended'`);
+  return isBlocking && sessions.length === 0;
+}
+
+async function expectInvariants(app) {
   expect(await findInvariantViolations(app.runSql)).toEqual([]);
+  await expect.poll(() => hasUnownedBlock(app), 'apps blocked without a session').toBe(false);
 }
 
 async function runWalk(app, walker) {
@@ -24,7 +32,7 @@ async function runWalk(app, walker) {
     }
     await walker.settleApp();
     if (!(await walker.hasExit())) await walker.returnToLibrary();
-    if (step % STEPS_PER_INVARIANT_CHECK === 0) await expectIntactDatabase(app);
+    if (step % STEPS_PER_INVARIANT_CHECK === 0) await expectInvariants(app);
 
     // A walk that falls behind the pace that would reach most routes is sent to a new one.
     if (walker.stepCountsByRoute.size < ((ROUTE_NAMES.length - 2) * step) / STEP_COUNT) {
@@ -54,7 +62,7 @@ test(`a random walk of ${STEP_COUNT} steps with the seed "${SEED}" finds no faul
   } finally {
     writeFileSync(testInfo.outputPath('walk.log'), walker.log.join('\n'));
   }
-  await expectIntactDatabase(app);
+  await expectInvariants(app);
   expect(await app.runSql('pragma integrity_check')).toEqual([['ok']]);
   expect(walker.stepCountsByRoute.size).toBeGreaterThan(ROUTE_NAMES.length * 0.7);
 });

@@ -72,16 +72,28 @@ async function setClockBack(app, { log, random }) {
   );
 }
 
-async function changeNetwork(
-  app,
-  { log, random },
-  mode = pickItem(Object.keys(NETWORK_MODES).slice(1), random),
-) {
+async function changeNetwork(app, { log, random }) {
+  const mode = pickItem(
+    Object.keys(NETWORK_MODES).filter((name) => name !== 'wifi'),
+    random,
+  );
   log.push(`set the network to ${mode}`);
   await app.setNetwork(mode);
 }
 
-const restoreNetwork = (app, walker) => changeNetwork(app, walker, 'wifi');
+/** Ends the faults that would otherwise keep the walk out of whole features. */
+async function clearFaults(app, { log }) {
+  log.push('restore the network and the permissions');
+  await app.page.evaluate(() => {
+    const { network, permissions, screenTime, textRecognition } = globalThis.hushleaf.device;
+    network.state.setState({ mode: 'wifi' });
+    permissions.state.setState({ camera: true, microphone: true });
+    textRecognition.state.setState({ mode: 'normal' });
+    screenTime.state.setState({ isRegistrationFailing: false });
+    if (screenTime.state.getState().authorization === 'denied') screenTime.setAuthorized(true);
+  });
+}
+
 const changeDevice = (_app, walker) => walker.operateControl(EXCLUDED_PANEL_LABELS);
 const returnToLibrary = (_app, walker) => walker.returnToLibrary();
 
@@ -93,8 +105,8 @@ const EVENTS = [
   advanceClock,
   setClockBack,
   changeNetwork,
-  restoreNetwork,
-  restoreNetwork,
+  clearFaults,
+  clearFaults,
   changeDevice,
   changeDevice,
   changeDevice,

@@ -42,6 +42,12 @@ export function defineWalkAgent() {
     return ((hash >>> 0) + 0.5) / 2 ** 32;
   }
 
+  /** Favours what leads deeper into a flow: switches, primary buttons and the app picker's Done. */
+  const getBonus = (element, useCount = 0) =>
+    element.matches('[role=switch], :has(> [style*=linear-gradient]), header > :last-child')
+      ? 4 / (1 + useCount)
+      : 0;
+
   /**
    * Draws a control, preferring little-used ones. Controls that look alike form a group, which
    * weighs at most as much as `MAX_GROUP_WEIGHT` controls, so that long lists do not dominate.
@@ -60,7 +66,9 @@ export function defineWalkAgent() {
         const share =
           ((getExitRank(element) < 0 ? 1 : exitWeight) * getNovelty(element)) / totalNovelty;
         const key = getKey(element);
-        const score = Math.log(hashToFraction(`${key} ${seed}`)) / (groupWeight * share);
+        const score =
+          Math.log(hashToFraction(`${key} ${seed}`)) /
+          (groupWeight * share + getBonus(element, useCounts[key]));
         return { element, key, groupKey, score };
       });
     });
@@ -112,7 +120,10 @@ export function defineWalkAgent() {
     async operateRandomControl({ excludedLabels, ...options }) {
       const layer = excludedLabels ? document.querySelector('aside') : findTopLayer();
       const elements = findVisible(layer, CONTROL_SELECTOR).filter(
-        (element) => isOffered(element) && !excludedLabels?.includes(getLabel(element)),
+        (element) =>
+          !element.matches('[aria-selected=true], [role=radio][aria-checked=true]') &&
+          isOffered(element) &&
+          !excludedLabels?.includes(getLabel(element)),
       );
       const sheetOptions = { scope: `${options.scope} sheet`, exitWeight: 0.5 };
       const control = chooseControl(elements, {
