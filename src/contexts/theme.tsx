@@ -1,5 +1,5 @@
-import { createContext, type ReactNode, use } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, type ReactNode, use, useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import { usePreferences } from '@/stores/preferences';
 import { darkColors, lightColors } from '@/theme/colors';
 
@@ -8,6 +8,12 @@ const DARK_THEME = { colors: darkColors, isDark: true };
 
 const AppThemeContext = createContext(LIGHT_THEME);
 
+// react-native-web's useColorScheme resubscribes on every render, and can miss a change.
+function subscribeToAppearance(listener: () => void) {
+  const subscription = Appearance.addChangeListener(listener);
+  return () => subscription.remove();
+}
+
 interface AppThemeProviderProps {
   /** Overrides the reader's preference for this subtree. */
   appearance?: 'light' | 'dark';
@@ -15,7 +21,9 @@ interface AppThemeProviderProps {
 }
 
 export function AppThemeProvider({ appearance, children }: AppThemeProviderProps) {
-  const systemScheme = useColorScheme();
+  const systemScheme = useSyncExternalStore(subscribeToAppearance, () =>
+    Appearance.getColorScheme(),
+  );
   const preference = usePreferences((preferences) => preferences.appearance);
   const scheme = appearance ?? (preference === 'system' ? systemScheme : preference);
   return (
