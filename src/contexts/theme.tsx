@@ -1,5 +1,6 @@
-import { createContext, type ReactNode, use, useSyncExternalStore } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { Appearance } from 'react-native';
+import { create } from 'zustand';
 import { usePreferences } from '@/stores/preferences';
 import { darkColors, lightColors } from '@/theme/colors';
 
@@ -8,11 +9,10 @@ const DARK_THEME = { colors: darkColors, isDark: true };
 
 const AppThemeContext = createContext(LIGHT_THEME);
 
-// react-native-web's useColorScheme resubscribes on every render, and can miss a change.
-function subscribeToAppearance(listener: () => void) {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
+// Not useColorScheme: it reads the media query on each render, which in Chromium can suppress the
+// change event for every other subscriber.
+const useSystemScheme = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ colorScheme }));
 
 interface AppThemeProviderProps {
   /** Overrides the reader's preference for this subtree. */
@@ -21,9 +21,7 @@ interface AppThemeProviderProps {
 }
 
 export function AppThemeProvider({ appearance, children }: AppThemeProviderProps) {
-  const systemScheme = useSyncExternalStore(subscribeToAppearance, () =>
-    Appearance.getColorScheme(),
-  );
+  const systemScheme = useSystemScheme().colorScheme;
   const preference = usePreferences((preferences) => preferences.appearance);
   const scheme = appearance ?? (preference === 'system' ? systemScheme : preference);
   return (
