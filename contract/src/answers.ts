@@ -37,6 +37,16 @@ export const answerUsageSchema = z.object({
 });
 export type AnswerUsage = z.infer<typeof answerUsageSchema>;
 
+export function getMonthlyAnswerLimit(isPro: boolean): number {
+  return isPro ? PRO_MONTHLY_ANSWER_LIMIT : FREE_MONTHLY_ANSWER_LIMIT;
+}
+
+/** Returns `AnswerUsage.resetsAt` for the month that contains `epochMs`. */
+export function getUsageResetTime(epochMs: number): number {
+  const date = new Date(epochMs);
+  return Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1);
+}
+
 export const answerResponseSchema = z.object({
   /** Plain text in which the marker `[n]` refers to `citedNoteIds[n - 1]`. */
   answer: z.string(),

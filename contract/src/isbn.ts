@@ -9,13 +9,14 @@ function computeIsbn13CheckDigit(digits: string): string {
   return String((10 - (sum % 10)) % 10);
 }
 
-function isValidIsbn10(value: string): boolean {
-  if (!ISBN_10_PATTERN.test(value)) return false;
+function computeIsbn10CheckDigit(digits: string): string {
   let sum = 0;
-  for (let index = 0; index < 10; index++) {
-    sum += (value[index] === 'X' ? 10 : Number(value[index])) * (10 - index);
-  }
-  return sum % 11 === 0;
+  for (let index = 0; index < 9; index++) sum += Number(digits[index]) * (index + 1);
+  return '0123456789X'.charAt(sum % 11);
+}
+
+function isValidIsbn10(value: string): boolean {
+  return ISBN_10_PATTERN.test(value) && computeIsbn10CheckDigit(value) === value[9];
 }
 
 /** Whether `value` is exactly 13 digits with a Bookland prefix and a correct check digit. */
@@ -37,4 +38,11 @@ export function parseIsbn(text: string): string | null {
   if (!isValidIsbn10(value)) return null;
   const prefix = `978${value.slice(0, 9)}`;
   return prefix + computeIsbn13CheckDigit(prefix);
+}
+
+/** Returns null if `isbn13` does not start with 978, the only prefix that has an ISBN-10 form. */
+export function toIsbn10(isbn13: string): string | null {
+  if (!isbn13.startsWith('978')) return null;
+  const digits = isbn13.slice(3, 12);
+  return digits + computeIsbn10CheckDigit(digits);
 }

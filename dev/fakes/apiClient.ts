@@ -1,6 +1,7 @@
 import {
   buildAnswerPrompt,
   FREE_MONTHLY_ANSWER_LIMIT,
+  getUsageResetTime,
   parseCitedAnswer,
 } from '@hushleaf/contract/answers';
 import type { CatalogBook } from '@hushleaf/contract/books';
@@ -18,13 +19,12 @@ const CATALOG: CatalogBook[] = SAMPLE_BOOKS.map((book, index) => ({
   coverUrl: null,
 }));
 
-/** An API client with canned records and no server. It sells no subscription. */
+/** An API client with a fixed catalogue and no server. `submitReceipt` always rejects. */
 export function createFakeApiClient({ clock, createState }: FakeContext): ApiClient {
   const usageState = createState('phone:answerUsage', { used: 0, resetsAt: 0 });
 
   function getUsage() {
-    const now = new Date(clock.now());
-    const resetsAt = Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1);
+    const resetsAt = getUsageResetTime(clock.now());
     const stored = usageState.getState();
     return {
       used: stored.resetsAt === resetsAt ? stored.used : 0,

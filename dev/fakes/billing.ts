@@ -15,7 +15,7 @@ import {
   type StoreProduct,
   type StoreRequest,
   type StoreResponse,
-  type StorePurchase as StoreTransaction,
+  type StoreTransaction,
 } from './storeProtocol';
 
 export type StoreSheet = { kind: 'buy' | 'switchPlan'; product: StoreProduct } | { kind: 'manage' };

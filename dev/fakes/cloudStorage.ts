@@ -49,7 +49,7 @@ export function createFakeCloudStorage({ createState, files, network }: FakeCont
     return needsConsent ? 'consentRequired' : 'available';
   }
 
-  async function connect(): Promise<CloudState> {
+  async function requireConnection(): Promise<CloudState> {
     const accountState = getAccountState();
     if (accountState !== 'available') throw new CloudStorageError(accountState);
     if (state.getState().mode === 'unreachable' || !(await network.getState()).isConnected) {
@@ -73,12 +73,12 @@ export function createFakeCloudStorage({ createState, files, network }: FakeCont
       return getAccountState();
     },
     async listFiles() {
-      const cloud = await connect();
+      const cloud = await requireConnection();
       return cloud.mode === 'indexing' ? [] : cloud.files;
     },
     async uploadFile(sourceUri, name, onProgress) {
       if (!CLOUD_FILE_NAME_PATTERN.test(name)) throw new CloudStorageError('failed');
-      const { mode, provider, uploadCount } = await connect();
+      const { mode, provider, uploadCount } = await requireConnection();
       if (mode === 'full') throw new CloudStorageError('full');
       const isUploaded = mode !== 'stalled';
       // Only iCloud keeps a stalled upload queued.
@@ -92,13 +92,13 @@ export function createFakeCloudStorage({ createState, files, network }: FakeCont
       onProgress?.(1);
     },
     async downloadFile(name, destinationUri, onProgress) {
-      const cloud = await connect();
+      const cloud = await requireConnection();
       if (!cloud.files.some((file) => file.name === name)) throw new CloudStorageError('notFound');
       await files.setBlob(files.getPath(destinationUri), files.getBlob(CLOUD_PATH_PREFIX + name));
       onProgress?.(1);
     },
     async deleteFile(name) {
-      await connect();
+      await requireConnection();
       state.setState({ files: listOtherFiles(name) });
       await files.deleteFile(CLOUD_PATH_PREFIX + name);
     },

@@ -51,7 +51,7 @@ export interface StoreProduct {
 }
 
 /** The account's latest transaction. `store` and `receipt` go to `POST /subscription/receipts`. */
-export interface StorePurchase extends ReceiptRequest {
+export interface StoreTransaction extends ReceiptRequest {
   transactionId: string;
   state: 'active' | 'expired' | 'refunded';
   plan: Plan;
@@ -66,7 +66,7 @@ export interface StoreAccount {
   /** Whether `buy` leaves the purchase pending until `approve` or `decline`. */
   requiresApproval: boolean;
   pendingPlan: Plan | null;
-  purchase: StorePurchase | null;
+  purchase: StoreTransaction | null;
 }
 
 /** The account after the operation, and the products offered to it. */

@@ -1,6 +1,6 @@
-import { createEmptyRecords } from '@/domain/backup/librarySnapshot';
 import { type BookRecord, getBookLength } from '@/domain/books/book';
 import { createBookRecord } from '@/domain/books/createBookRecord';
+import { createEmptyRecords } from '@/domain/libraryRecords';
 import { type LocalDate, MINUTE_MS, toLocalNoon } from '@/domain/localDate';
 import type { Note, Quote } from '@/domain/notes/note';
 import { createRead, type Read } from '@/domain/reads/read';

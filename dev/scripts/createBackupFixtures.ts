@@ -1,5 +1,5 @@
 /**
- * Usage: npx tsx dev/scripts/createBackupFixtures.ts
+ * Usage: npm run fixtures:backup
  * Writes a backup and a database of the current versions to test/fixtures/backup/.
  */
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';

@@ -35,3 +35,20 @@ export async function insertRows<Table extends SQLiteTable>(
 export function isInList(column: SQLWrapper, values: readonly (string | number)[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
+
+/**
+ * Reads a table in pages of ascending row IDs, since converting one large result blocks the
+ * JavaScript thread. `onPage` is awaited after each non-empty page.
+ */
+export async function readAllPages<Row extends { rowId: number }>(
+  readPage: (afterRowId: number) => Promise<Row[]>,
+  onPage: () => Promise<void>,
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  for (;;) {
+    const page = await readPage(rows.at(-1)?.rowId ?? -1);
+    if (page.length === 0) return rows;
+    rows.push(...page);
+    await onPage();
+  }
+}

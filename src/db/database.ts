@@ -13,7 +13,7 @@ const PRAGMAS = [
 // Not the `u` flag: Babel's rewrite of it also matches the character before a lone low surrogate.
 const NUL_OR_SURROGATE_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\0\ud800-\udfff]/g;
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 export interface SqlConnection {
   /** Runs one statement and returns its rows as arrays of column values. */

@@ -16,3 +16,16 @@ export interface LibraryRecords {
   voiceNotes: VoiceNote[];
   goals: Goal[];
 }
+
+export function createEmptyRecords(): LibraryRecords {
+  return {
+    books: [],
+    reads: [],
+    sessions: [],
+    progressEntries: [],
+    notes: [],
+    quotes: [],
+    voiceNotes: [],
+    goals: [],
+  };
+}

@@ -23,3 +23,7 @@ export function parseWholeNumber(text: string): number | null {
     ? Number(digits.replace(/\D/g, ''))
     : null;
 }
+
+export function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}

@@ -11,3 +11,10 @@ export function useLifecycleEvent(listener: (state: LifecycleState) => void): vo
     return lifecycle.subscribe((state) => notify(state));
   }, [lifecycle]);
 }
+
+/** Calls `listener` on mount and on each return to the foreground. */
+export function useForegroundEvent(listener: () => void): void {
+  useLifecycleEvent((state) => {
+    if (state === 'foreground') listener();
+  });
+}

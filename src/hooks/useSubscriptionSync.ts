@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useServices } from '@/contexts/services';
 import { useEntitlementQuery } from './queries/proQueries';
-import { useLifecycleEvent } from './useLifecycleEvent';
+import { useForegroundEvent } from './useLifecycleEvent';
 
 const RETRY_INTERVAL_MS = 60_000;
 
@@ -11,9 +11,7 @@ export function useSubscriptionSync(): void {
   const { data: entitlement } = useEntitlementQuery();
 
   useEffect(() => pro.observePurchases(), [pro]);
-  useLifecycleEvent((state) => {
-    if (state === 'foreground') void pro.refreshEntitlement();
-  });
+  useForegroundEvent(() => void pro.refreshEntitlement());
   useEffect(
     () =>
       device.network.subscribe(({ isConnected }) => {

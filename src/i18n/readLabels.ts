@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 import { getYear, MINUTE_MS } from '@/domain/localDate';
-import type { Read } from '@/domain/reads/read';
+import { getEndDate, type Read } from '@/domain/reads/read';
 import {
   findResumableRead,
   getReadNumber,
   type ReadHistory,
   type ReadSummary,
 } from '@/domain/reads/readHistory';
-import { type Edition, getEndDate } from '@/domain/reads/readValidation';
+import type { Edition } from '@/domain/reads/readValidation';
 import type { reads } from './en/reads';
 import { formatDate, formatMinutes, joinDetails } from './format';
 

@@ -23,8 +23,7 @@ export function formatShortMetric(metric: Metric, value: number): string {
   return t('common.hours', { hours: Math.floor((value * stepsPerHour) / HOUR_MS) / stepsPerHour });
 }
 
-export const formatDayAndMonth = (date: LocalDate) =>
-  formatDate(date, { day: 'numeric', month: 'short' });
+const formatDayAndMonth = (date: LocalDate) => formatDate(date, { day: 'numeric', month: 'short' });
 
 export function formatPeriod({ start, end }: Period, unit: PeriodUnit): string {
   if (unit === 'year') return start.slice(0, 4);

@@ -1,7 +1,7 @@
 /** Paths under this directory are in the system's cache, which it may empty between launches. */
 export const CACHE_DIRECTORY = 'cache';
 
-export interface FileReader {
+interface FileReader {
   /** Returns the next bytes, at most `maxByteCount`. The result is empty at the end of the file. */
   read(maxByteCount: number): Promise<Uint8Array>;
   close(): Promise<void>;

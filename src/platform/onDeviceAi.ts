@@ -32,7 +32,7 @@ export type OnDeviceAiAvailability =
   | 'disabled'
   | 'unsupported';
 
-export interface GenerationRequest {
+interface GenerationRequest {
   /** The app's own directions to the model. Never holds user text. */
   instructions: string;
   /** The question and the selected notes. */

@@ -19,7 +19,7 @@ export function parseColor(color: string): Rgb {
   return [r, g, b];
 }
 
-export function formatColor([r, g, b]: Rgb): string {
+function formatColor([r, g, b]: Rgb): string {
   return colord({ r, g, b }).toHex();
 }
 

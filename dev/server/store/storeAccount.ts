@@ -4,7 +4,7 @@ import { ApiError } from '@hushleaf/server/http/ApiError';
 import type {
   StoreAccount,
   StoreProduct,
-  StorePurchase,
+  StoreTransaction,
   StoreRequest,
 } from '../../fakes/storeProtocol';
 
@@ -80,7 +80,7 @@ export function applyRequest(
       },
     };
   }
-  const updatePurchase = (changes: Partial<StorePurchase>): StoreAccount => ({
+  const updatePurchase = (changes: Partial<StoreTransaction>): StoreAccount => ({
     ...account,
     purchase: purchase && { ...purchase, ...changes },
   });

@@ -1,4 +1,8 @@
-import { MAX_ANSWER_TIMEOUT_MS, type AnswerUsage } from '@hushleaf/contract/answers';
+import {
+  type AnswerUsage,
+  getUsageResetTime,
+  MAX_ANSWER_TIMEOUT_MS,
+} from '@hushleaf/contract/answers';
 import type { Pool } from 'pg';
 import { formatUtcDate, type Clock } from '../clock';
 import { runTransaction } from '../database/runTransaction';
@@ -34,9 +38,7 @@ const COMMIT_SQL = `with reservation as (delete from answer_reservations where i
 
 function getPeriods(timeMs: number) {
   const day = formatUtcDate(timeMs);
-  const date = new Date(timeMs);
-  const resetsAt = Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + 1);
-  return { day, month: day.slice(0, 7), resetsAt };
+  return { day, month: day.slice(0, 7), resetsAt: getUsageResetTime(timeMs) };
 }
 
 function findRefusal(counts: QuotaCounts, limit: number, dailyCap: number): ApiError | null {
@@ -97,7 +99,7 @@ export function createAnswerQuota(pool: Pool, clock: Clock, dailyCap: number) {
       );
       const row = rows.find((candidate) => candidate.key === key);
       if (!row) throw new ApiError('upstreamUnavailable', 'The answer reservation expired');
-      return { used: row.count, limit, resetsAt: getPeriods(Date.parse(row.period)).resetsAt };
+      return { used: row.count, limit, resetsAt: getUsageResetTime(Date.parse(row.period)) };
     },
 
     async releaseReservation(reservationId: string): Promise<void> {

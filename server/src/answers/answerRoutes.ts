@@ -1,13 +1,12 @@
 import {
+  type AnswerRequest,
   answerRequestSchema,
   answerResponseSchema,
   answerUsageSchema,
   buildAnswerPrompt,
-  FREE_MONTHLY_ANSWER_LIMIT,
-  parseCitedAnswer,
-  PRO_MONTHLY_ANSWER_LIMIT,
-  type AnswerRequest,
   type CitedAnswer,
+  getMonthlyAnswerLimit,
+  parseCitedAnswer,
 } from '@hushleaf/contract/answers';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
@@ -45,8 +44,7 @@ export const answerRoutes: FastifyPluginAsyncZod<AnswerRouteOptions> = async (se
 
   async function getQuota(anonymousIdHash: string): Promise<Quota> {
     const { status, quotaKey } = await subscriptionService.getSubscriber(anonymousIdHash);
-    const limit = status.isPro ? PRO_MONTHLY_ANSWER_LIMIT : FREE_MONTHLY_ANSWER_LIMIT;
-    return { key: quotaKey, limit };
+    return { key: quotaKey, limit: getMonthlyAnswerLimit(status.isPro) };
   }
 
   server.get(

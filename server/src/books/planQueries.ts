@@ -9,7 +9,7 @@ const WORD_POSTINGS_PER_ROW = 500;
 const PREFIX_POSTINGS_PER_ROW = 50;
 /** Assumed share of rows that remain after each further term. */
 const TERM_SELECTIVITY = 0.2;
-const MAX_SUSPECT_COUNT = 8;
+const MAX_TYPO_CANDIDATE_COUNT = 8;
 const MAX_CORRECTION_COUNT = 24;
 const MAX_WHOLE_CORRECTION_COUNT = 8;
 const MAX_REDUCED_TERM_COUNT = 3;
@@ -68,10 +68,10 @@ export function planLiteralQueries(words: string[], terms: Term[]): EntryQuery[]
 }
 
 /** Lists the terms that can hold a typo: the unknown ones or, if all are known, the rarest. */
-export function listSuspects(terms: Term[]): Term[] {
+export function listTypoCandidates(terms: Term[]): Term[] {
   const required = terms.filter((term) => !CONNECTIVES.has(term.expression));
   const unknown = required.filter((term) => term.entryCount === 0);
-  return (unknown.length ? unknown : sortByEntryCount(required)).slice(0, MAX_SUSPECT_COUNT);
+  return (unknown.length ? unknown : sortByEntryCount(required)).slice(0, MAX_TYPO_CANDIDATE_COUNT);
 }
 
 /** Plans the queries for the text with a typo corrected, without its article, or as an acronym. */
@@ -92,17 +92,18 @@ export function planCorrectedQueries(
       { word, expression, entryCount: options.reduce((sum, row) => sum + row.entryCount, 0) },
     ];
   };
-  const suspects = listSuspects(terms);
+  const typoCandidates = listTypoCandidates(terms);
   // Unknown terms are corrected together, known ones one at a time.
-  const suspectGroups = suspects[0]?.entryCount === 0 ? [suspects] : suspects.map((term) => [term]);
+  const candidateGroups =
+    typoCandidates[0]?.entryCount === 0 ? [typoCandidates] : typoCandidates.map((term) => [term]);
   // In a longer query the other words narrow the candidates enough.
   const phrases = (words.length <= MAX_SHORT_QUERY_WORD_COUNT ? corrections : [])
-    .filter((row) => row.word === suspects[0]?.word)
+    .filter((row) => row.word === typoCandidates[0]?.word)
     .slice(0, MAX_WHOLE_CORRECTION_COUNT)
     .map((row) => words.map((word) => (word === row.word ? row.neighbor : word)));
   return [
     ...planWholeMatches(phrases),
-    ...suspectGroups.flatMap((group) =>
+    ...candidateGroups.flatMap((group) =>
       planConjunction(terms.flatMap((term) => (group.includes(term) ? correctTerm(term) : term))),
     ),
     ...(ARTICLES.has(words[0] ?? '') ? planConjunction(terms.slice(1)) : []),
@@ -117,11 +118,11 @@ export function planCorrectedQueries(
  */
 export function planReducedQueries(terms: Term[]): EntryQuery[] {
   const rareTerms = sortByEntryCount(terms.filter((term) => term.entryCount > 0));
-  const suspects = listSuspects(terms).slice(0, MAX_REDUCED_TERM_COUNT);
-  const stemQueries = suspects
+  const typoCandidates = listTypoCandidates(terms).slice(0, MAX_REDUCED_TERM_COUNT);
+  const stemQueries = typoCandidates
     .filter(({ word, entryCount }) => entryCount === 0 && word.length > STEM_LENGTH)
     .map(({ word }) => planExpression(`${[...word].slice(0, STEM_LENGTH).join('')}:*`));
-  const omissions = suspects
+  const omissions = typoCandidates
     .map((term) => terms.indexOf(term))
     .flatMap((index) => [
       terms.toSpliced(index, 1),

@@ -31,7 +31,7 @@ export const MATCH_WEIGHTS = {
   approximate: 0.001,
 };
 
-/** Multipliers for forms other than the printed title, so that a book printed that way wins. */
+/** Multipliers for forms other than the printed title, so that an exact title ranks higher. */
 const NO_SUBTITLE_FACTOR = 0.3;
 const REWORDED_FACTOR = 0.1;
 const PARTIAL_NAME_FACTOR = 0.2;
@@ -156,9 +156,11 @@ export function scoreEntry(
  */
 export function rankEntries(matches: ScoredEntry[]): CatalogEntry[] {
   const sorted = matches.toSorted((left, right) => right.score - left.score);
-  const authorLeader = sorted.find((match) => match.isAuthorMatch);
+  const topAuthorMatch = sorted.find((match) => match.isAuthorMatch);
   const getGroupScore = (match: ScoredEntry) =>
-    match.isAuthorMatch && match.weight === authorLeader?.weight ? authorLeader.score : match.score;
+    match.isAuthorMatch && match.weight === topAuthorMatch?.weight
+      ? topAuthorMatch.score
+      : match.score;
   const seenKeys = new Set<string>();
   return sorted
     .sort((left, right) => getGroupScore(right) - getGroupScore(left))

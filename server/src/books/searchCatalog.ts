@@ -10,7 +10,7 @@ import {
   type EntryQuery,
 } from './catalogQueries';
 import {
-  listSuspects,
+  listTypoCandidates,
   planCorrectedQueries,
   planLiteralQueries,
   planReducedQueries,
@@ -77,8 +77,10 @@ async function matchWords(
   const maxCorrectedScore = MATCH_WEIGHTS.wholeWithTypo * (statistics.maxPopularity + 1);
   if (bestScore >= maxCorrectedScore) return literal;
 
-  const suspectWords = listSuspects(terms).flatMap(({ word }) => (word.length > 1 ? word : []));
-  const neighbors = await findWordNeighbors(pool, suspectWords);
+  const candidateWords = listTypoCandidates(terms).flatMap(({ word }) =>
+    word.length > 1 ? word : [],
+  );
+  const neighbors = await findWordNeighbors(pool, candidateWords);
   // Only a popular work can outrank a title or name that starts with the text as typed.
   const hasPrefixMatch = hasWeightAbove(literal, MATCH_WEIGHTS.phrase);
   const corrected = await findMatches(planCorrectedQueries(words, terms, neighbors), {

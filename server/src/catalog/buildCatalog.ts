@@ -101,7 +101,7 @@ async function swapSchemas(client: PoolClient, onProgress: ProgressListener): Pr
 
 /**
  * Builds a catalogue beside the current one and swaps it in atomically. Any failure leaves the
- * current catalogue in place. A large build needs a `pool` without a statement timeout.
+ * current catalogue unchanged. A large build needs a `pool` without a statement timeout.
  */
 export async function buildCatalog(
   pool: Pool,

@@ -41,13 +41,13 @@ function foldText(text: string): string {
     .normalize('NFC');
 }
 
-function matchWords(foldedText: string): string[] {
+function extractWords(foldedText: string): string[] {
   return foldedText.match(WORD_PATTERN) ?? [];
 }
 
 /** Splits `text` into lowercase words that contain only letters, digits and required marks. */
 export function splitWords(text: string): string[] {
-  return matchWords(foldText(text).replaceAll("'", ''));
+  return extractWords(foldText(text).replaceAll("'", ''));
 }
 
 /** Returns `title` without its subtitle. */
@@ -86,14 +86,14 @@ export function createAcronymToken(acronym: string): string {
 /** Lists the words of `text` both split and joined at punctuation: j, r, jrr, tolkien. */
 function listWordVariants(text: string): string[] {
   const foldedText = foldText(text);
-  const words = matchWords(foldedText.replaceAll("'", ''));
+  const words = extractWords(foldedText.replaceAll("'", ''));
   const joinedText = foldedText.replace(PUNCTUATION_PATTERN, '');
   return words.concat(
     words
       .join(' ')
       .match(INITIALS_PATTERN)
       ?.map((run) => run.replaceAll(' ', '')) ?? [],
-    joinedText === foldedText ? [] : matchWords(`${foldedText} ${joinedText}`),
+    joinedText === foldedText ? [] : extractWords(`${foldedText} ${joinedText}`),
   );
 }
 

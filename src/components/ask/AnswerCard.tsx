@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { useAppTheme } from '@/contexts/theme';
-import { collapseWhitespace } from '@/domain/books/textKeys';
+import { collapseWhitespace } from '@/domain/text';
 import { showToast } from '@/hooks/toasts';
 import { useAction } from '@/hooks/useAction';
 import { joinDetails } from '@/i18n/format';

@@ -8,8 +8,8 @@ import {
   MAX_PAGE_COUNT,
   MAX_TITLE_LENGTH,
 } from '@/domain/books/book';
-import { collapseWhitespace } from '@/domain/books/textKeys';
 import { normalizeDigits, parseWholeNumber } from '@/domain/numbers';
+import { collapseWhitespace } from '@/domain/text';
 
 /** A text field that yields null when blank, and fails when `parse` returns null. */
 function defineOptionalField<Value>(

@@ -5,6 +5,7 @@ import type {
   ClippingsPlan,
   TitleChoice,
 } from '@/domain/import/clippings/clippingsPlan';
+import { sumValues } from '@/domain/numbers';
 import { formatNumber, joinDetails } from '@/i18n/format';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
@@ -14,8 +15,6 @@ import { ClippingsTitleRow } from './ClippingsTitleRow';
 import { CountTiles } from './CountTiles';
 import { ImportHeading } from './ImportHeading';
 import { ReportList, type ReportProps } from './ReportList';
-
-const sumCounts = (counts: number[]) => counts.reduce((sum, count) => sum + count, 0);
 
 interface ClippingsReportProps extends ReportProps<ClippingsPlan> {
   onChoose(key: string, choice: TitleChoice): void;
@@ -32,8 +31,8 @@ export function ClippingsReport({
   const unmatchedTitles = titles.filter((title) => !title.source.libraryBook);
   const keptTitles = titles.filter((title) => title.choice.action !== 'skip');
   const books = [...new Set(keptTitles.map(({ target }) => target.libraryBook ?? target))];
-  const quoteCount = sumCounts(titles.map((title) => title.quotes.length));
-  const noteCount = sumCounts(titles.map((title) => title.notes.length));
+  const quoteCount = sumValues(titles.map((title) => title.quotes.length));
+  const noteCount = sumValues(titles.map((title) => title.notes.length));
   const skipReasons = (Object.keys(skipCounts) as ClippingSkipReason[])
     .filter((reason) => skipCounts[reason] > 0)
     .sort((left, right) => skipCounts[right] - skipCounts[left]);
@@ -91,7 +90,7 @@ export function ClippingsReport({
           },
           {
             label: t('imports.counts.skipped'),
-            count: sumCounts(Object.values(skipCounts)),
+            count: sumValues(Object.values(skipCounts)),
             icon: 'remove-circle',
             color: 'mutedText',
           },

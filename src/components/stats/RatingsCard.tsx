@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sumValues } from '@/domain/numbers';
 import { toStars } from '@/domain/rating';
-import { sumValues } from '@/domain/stats/totals';
 import { formatNumber } from '@/i18n/format';
 import type { YearStats } from '@/services/stats/statsService';
 import { AppText } from '../ui/AppText';

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { AppError } from '@/domain/appError';
 import type { Book, BookRecord } from '@/domain/books/book';
 import { getSurname, toSearchKey } from '@/domain/books/textKeys';
@@ -26,6 +26,12 @@ export const bookColumns = {
   ),
 };
 
+/** Matches the books whose title or authors contain every word of `text`. */
+export function buildWordCondition(text: string): SQL | undefined {
+  const words = toSearchKey(text).split(' ');
+  return and(...words.map((word) => sql`instr(${books.searchKey}, ${word}) > 0`));
+}
+
 function deriveKeys(book: Pick<BookRecord, 'title' | 'authors'>) {
   const titleKey = toSearchKey(book.title);
   const [firstAuthor] = book.authors;
@@ -41,13 +47,9 @@ function deriveKeys(book: Pick<BookRecord, 'title' | 'authors'>) {
   };
 }
 
-export async function findBook(executor: Executor, bookId: string): Promise<Book | null> {
-  return (await executor.select(bookColumns).from(books).where(eq(books.id, bookId)).get()) ?? null;
-}
-
 /** @throws AppError `bookNotFound` */
 export async function getBook(executor: Executor, bookId: string): Promise<Book> {
-  const book = await findBook(executor, bookId);
+  const book = await executor.select(bookColumns).from(books).where(eq(books.id, bookId)).get();
   if (!book) throw new AppError('bookNotFound', { bookId });
   return book;
 }

@@ -9,7 +9,7 @@ import type { PageRange } from '@/domain/pageRange';
 import { isInList } from '../bulk';
 import type { Executor } from '../database';
 import { books } from '../schema/books';
-import { bookColumns } from './bookRepository';
+import { bookColumns, buildWordCondition } from './bookRepository';
 
 const ROW_ID = sql<number>`books.rowid`;
 /** The unary plus keeps SQLite on an index instead of fetching table rows by ID. */
@@ -21,9 +21,7 @@ const BOOK_COUNT = count(books.searchKey);
 
 function buildTextCondition(text: string): SQL | undefined {
   const isbn13 = parseIsbn(text);
-  if (isbn13) return eq(books.isbn13, isbn13);
-  const words = toSearchKey(text).split(' ');
-  return and(...words.map((word) => sql`instr(${books.searchKey}, ${word}) > 0`));
+  return isbn13 ? eq(books.isbn13, isbn13) : buildWordCondition(text);
 }
 
 function buildTagCondition(tag: string): SQL {

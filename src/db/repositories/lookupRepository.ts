@@ -28,7 +28,7 @@ export function listPendingBooks(executor: Executor): Promise<PendingBook[]> {
 
 /**
  * Fills the empty fields of `pendingBooks` from `catalogBooks`. A book stays pending while it has a
- * cover to download. A book whose ISBN has changed since it was listed is left alone.
+ * cover to download. A book whose ISBN has changed since it was listed is not updated.
  */
 export async function applyCatalogBooks(
   executor: Executor,

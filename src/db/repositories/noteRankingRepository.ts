@@ -2,6 +2,7 @@ import { and, count, desc, ne, or, sql } from 'drizzle-orm';
 import type { ParsedQuestion, QuestionTerm } from '@/domain/ask/question';
 import { toSearchKey } from '@/domain/books/textKeys';
 import type { NoteFilter } from '@/domain/notes/noteEntry';
+import { sumValues } from '@/domain/numbers';
 import { isInList } from '../bulk';
 import type { Executor } from '../database';
 import { books } from '../schema/books';
@@ -56,7 +57,7 @@ export async function rankEntries(
       (frequency) =>
         frequency && Math.round(1000 * Math.log(1 + statistics.entryCount / frequency)),
     ) ?? [];
-  const maxScore = weights.reduce((total, weight) => total + weight, 0);
+  const maxScore = sumValues(weights);
   if (maxScore === 0) return [];
   const weightedMatches = weights.flatMap((weight, index) =>
     weight ? sql`${matches[index]} * ${weight}` : [],

@@ -48,7 +48,7 @@ export async function updateTranscript(executor: Executor, id: string, transcrip
 }
 
 /** Returns those of `paths` that a quote or voice note refers to. */
-export async function listReferencedMedia(executor: Executor, paths: string[]) {
+export async function filterReferencedPaths(executor: Executor, paths: string[]) {
   const rows = await executor
     .select({ path: quotes.photoUri })
     .from(quotes)

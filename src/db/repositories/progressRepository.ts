@@ -2,7 +2,6 @@ import { and, desc, eq } from 'drizzle-orm';
 import type { ProgressEntry } from '@/domain/progress/progressEntry';
 import type { ReadLog } from '@/domain/progress/readLog';
 import type { Read } from '@/domain/reads/read';
-import type { Session } from '@/domain/sessions/session';
 import { insertRows, isInList } from '../bulk';
 import type { Executor } from '../database';
 import { progressEntries } from '../schema/progress';
@@ -53,29 +52,4 @@ export async function replaceEntries(
   const outdatedIds = subtractEntries(storedEntries, entries).map((entry) => entry.id);
   await executor.delete(progressEntries).where(isInList(progressEntries.id, outdatedIds));
   await insertRows(executor, progressEntries, subtractEntries(entries, storedEntries));
-}
-
-export async function findSessionReadId(
-  executor: Executor,
-  sessionId: string,
-): Promise<string | undefined> {
-  return (
-    await executor
-      .select({ readId: sessions.readId })
-      .from(sessions)
-      .where(eq(sessions.id, sessionId))
-      .get()
-  )?.readId;
-}
-
-export async function updateEndedSession(
-  executor: Executor,
-  sessionId: string,
-  changes: Partial<Session>,
-): Promise<void> {
-  await executor.update(sessions).set(changes).where(eq(sessions.id, sessionId));
-}
-
-export async function deleteEndedSession(executor: Executor, sessionId: string): Promise<void> {
-  await executor.delete(sessions).where(eq(sessions.id, sessionId));
 }

@@ -41,3 +41,33 @@ export async function clearPendingLogs(executor: Executor, sessionId?: string): 
   const condition = and(IS_LOG_PENDING, sessionId ? eq(sessions.id, sessionId) : undefined);
   await executor.update(sessions).set({ isLogPending: false }).where(condition);
 }
+
+/** Finds the active session, else the one that awaits its log. */
+export async function findCurrentSession(executor: Executor): Promise<Session | null> {
+  return (await findActiveSession(executor)) ?? findPendingLogSession(executor);
+}
+
+export async function findSessionReadId(
+  executor: Executor,
+  sessionId: string,
+): Promise<string | undefined> {
+  return (
+    await executor
+      .select({ readId: sessions.readId })
+      .from(sessions)
+      .where(eq(sessions.id, sessionId))
+      .get()
+  )?.readId;
+}
+
+export async function updateEndedSession(
+  executor: Executor,
+  sessionId: string,
+  changes: Partial<Session>,
+): Promise<void> {
+  await executor.update(sessions).set(changes).where(eq(sessions.id, sessionId));
+}
+
+export async function deleteEndedSession(executor: Executor, sessionId: string): Promise<void> {
+  await executor.delete(sessions).where(eq(sessions.id, sessionId));
+}

@@ -1,6 +1,7 @@
 import { asc, count, desc, eq, sql } from 'drizzle-orm';
 import type { BookRecord } from '@/domain/books/book';
-import { collapseWhitespace, toTagKey } from '@/domain/books/textKeys';
+import { toTagKey } from '@/domain/books/textKeys';
+import { collapseWhitespace } from '@/domain/text';
 import { insertRows } from '../bulk';
 import type { Executor } from '../database';
 import { bookTags } from '../schema/books';

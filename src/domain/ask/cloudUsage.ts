@@ -1,7 +1,7 @@
 import {
   type AnswerUsage,
-  FREE_MONTHLY_ANSWER_LIMIT,
-  PRO_MONTHLY_ANSWER_LIMIT,
+  getMonthlyAnswerLimit,
+  getUsageResetTime,
 } from '@hushleaf/contract/answers';
 import { defineSetting } from '../settings';
 
@@ -26,11 +26,11 @@ export function toUsageCounter({ used, resetsAt }: AnswerUsage): UsageCounter {
 /** `counter` applies until its month has ended, also on a phone whose clock is behind the server's. */
 export function getCurrentUsage(counter: UsageCounter, isPro: boolean, now: number) {
   const isCurrent = counter.monthKey >= toMonthKey(now);
-  const month = new Date(isCurrent ? `${counter.monthKey}-01` : now);
-  const limit = isPro ? PRO_MONTHLY_ANSWER_LIMIT : FREE_MONTHLY_ANSWER_LIMIT;
+  const timeInMonth = isCurrent ? Date.parse(`${counter.monthKey}-01`) : now;
+  const limit = getMonthlyAnswerLimit(isPro);
   return {
     limit,
     remaining: Math.max(0, limit - (isCurrent ? counter.cloudAnswers : 0)),
-    resetsAt: Date.UTC(month.getUTCFullYear(), month.getUTCMonth() + 1),
+    resetsAt: getUsageResetTime(timeInMonth),
   };
 }

@@ -6,7 +6,7 @@ import {
 } from '@hushleaf/contract/answers';
 import { groupItems } from '../collections';
 import { getEntryText, type NoteEntry } from '../notes/noteEntry';
-import { sliceExcerpt } from '../notes/preview';
+import { sliceExcerpt } from '../text';
 import { filterMatchingTerms, type QuestionTerm } from './question';
 
 const LEADING_CONTEXT_LENGTH = 200;

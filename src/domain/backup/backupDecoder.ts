@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 import { buf as computeCrc32 } from 'crc-32';
 import { AppError } from '../appError';
-import { createEmptyRecords } from './librarySnapshot';
+import { createEmptyRecords } from '../libraryRecords';
 import {
   formatSectionStart,
   formatTrailer,

@@ -3,19 +3,6 @@ import { type LibrarySnapshot, MEDIA_PATH_PATTERN, RECORD_SECTIONS } from './bac
 
 export type RecordCounts = Record<keyof LibraryRecords, number>;
 
-export function createEmptyRecords(): LibraryRecords {
-  return {
-    books: [],
-    reads: [],
-    sessions: [],
-    progressEntries: [],
-    notes: [],
-    quotes: [],
-    voiceNotes: [],
-    goals: [],
-  };
-}
-
 export function countRecords(records: LibraryRecords): RecordCounts {
   return Object.fromEntries(
     RECORD_SECTIONS.map((section) => [section, records[section].length]),

@@ -11,7 +11,7 @@ function assertUnique(keys: unknown[]): void {
 }
 
 /** Returns a function that finds a record by ID, and throws if there is none. */
-function indexById<Item extends { id: string }>(items: Item[]): (id: string) => Item {
+function createIdLookup<Item extends { id: string }>(items: Item[]): (id: string) => Item {
   const itemsById = new Map(items.map((item) => [item.id, item]));
   if (itemsById.size !== items.length) throw new AppError('backupInconsistent');
   return (id) => {
@@ -30,14 +30,14 @@ function deriveShelf(book: BookRecord, reads: Read[] = []): Shelf {
 /**
  * Returns the records to restore from `snapshot`, with active sessions ended at its creation.
  * Values that other records determine are derived again, so that a contradiction among them never
- * costs the reader a library.
+ * fails a restore.
  * @throws AppError `backupInconsistent` for duplicates and unresolved references, which no
  * database can have held.
  */
 export function normalizeRecords({ records, createdAt }: LibrarySnapshot): LibraryRecords {
-  const getBook = indexById(records.books);
-  const getRead = indexById(records.reads);
-  const getSession = indexById(records.sessions);
+  const getBook = createIdLookup(records.books);
+  const getRead = createIdLookup(records.reads);
+  const getSession = createIdLookup(records.sessions);
   for (const items of [
     records.progressEntries,
     records.notes,

@@ -61,3 +61,8 @@ export function getBookLength(
 ): number | null {
   return format === 'audio' ? book.audioMinutes : book.pageCount;
 }
+
+/** Returns the largest valid length or position, in the unit of `format`. */
+export function getMaxLength(format: BookFormat): number {
+  return format === 'audio' ? MAX_AUDIO_MINUTES : MAX_PAGE_COUNT;
+}

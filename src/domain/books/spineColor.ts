@@ -1,7 +1,7 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 import { clamp } from '../numbers';
-import { hashText } from './textKeys';
+import { hashText } from '../text';
 
 extend([a11yPlugin]);
 

@@ -1,6 +1,7 @@
 import { clamp } from '../numbers';
+import { hashText } from '../text';
 import type { BookRecord } from './book';
-import { getSurname, hashText } from './textKeys';
+import { getSurname } from './textKeys';
 import { splitTitle } from './titleParts';
 
 export const MAX_SPINE_HEIGHT = 132;
@@ -73,7 +74,7 @@ export function layOutSpine(book: SpineBook) {
     FONT_SIZES.find((size) => getLineCount(size) <= getMaxLineCount(size)) ?? MIN_FONT_SIZE;
 
   const surname = getSurname(book.authors[0] ?? '');
-  const hasRoomForAuthor =
+  const doesSurnameFit =
     getLineCount(fontSize) * (fontSize + 2) + SPINE_AUTHOR_FONT_SIZE + 2 <= width - 10 &&
     estimateTextWidth(surname) * SPINE_AUTHOR_FONT_SIZE <= textLength;
 
@@ -84,6 +85,6 @@ export function layOutSpine(book: SpineBook) {
     title,
     fontSize,
     maxLineCount: getMaxLineCount(fontSize),
-    surname: hasRoomForAuthor ? surname : '',
+    surname: doesSurnameFit ? surname : '',
   };
 }

@@ -1,13 +1,9 @@
 import { foldLetters } from '@hushleaf/contract/letterFolding';
+import { collapseWhitespace } from '../text';
 
 const IGNORED_PATTERN = /[\u0300-\u036f'’]/g;
 const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}+#]+/gu;
 const NAME_SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|phd|md)$/i;
-
-export function collapseWhitespace(text: string): string {
-  // A single space is not matched, so text that is already collapsed is not copied.
-  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
-}
 
 /** Returns a key under which texts that differ only in case, accents or punctuation are equal. */
 export function toTextKey(text: string): string {
@@ -47,13 +43,4 @@ export function getSurname(author: string): string {
       .filter((word) => word && !isNameSuffix(word))
       .pop() ?? author
   );
-}
-
-/** 32-bit FNV-1a hash of the UTF-16 code units of `text`. */
-export function hashText(text: string): number {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return hash >>> 0;
 }

@@ -1,10 +1,11 @@
+import { toIsbn10 } from '@hushleaf/contract/isbn';
 import type { Book } from '../books/book';
 import { getSurname } from '../books/textKeys';
 import { type LocalDate, toLocalDate } from '../localDate';
 import { toStars } from '../rating';
 import type { Read } from '../reads/read';
 import { escapeFormula, formatQuotedList, quoteCell } from './csvCells';
-import { formatReadHistory, READ_HISTORY_COLUMN } from './readHistory';
+import { formatReadHistory, READ_HISTORY_COLUMN } from './readHistoryColumn';
 
 /** Separates a book's notes within the Private Notes cell. */
 export const NOTE_SEPARATOR = '<br/><hr/><br/>';
@@ -65,13 +66,6 @@ function formatSurnameFirst(author: string): string {
     : author;
 }
 
-function toIsbn10(isbn13: string | null): string {
-  if (!isbn13?.startsWith('978')) return '';
-  const digits = isbn13.slice(3, 12);
-  const sum = [...digits].reduce((total, digit, index) => total + Number(digit) * (index + 1), 0);
-  return digits + '0123456789X'.charAt(sum % 11);
-}
-
 /** Book Id stays empty because other trackers take it for a Goodreads ID. */
 export function formatBookLine({ book, reads, notes }: ExportedBook): string {
   const [author = '', ...additionalAuthors] = book.authors;
@@ -81,7 +75,7 @@ export function formatBookLine({ book, reads, notes }: ExportedBook): string {
     Author: author,
     'Author l-f': formatSurnameFirst(author),
     'Additional Authors': formatQuotedList(additionalAuthors),
-    ISBN: toIsbn10(book.isbn13),
+    ISBN: book.isbn13 && toIsbn10(book.isbn13),
     ISBN13: book.isbn13,
     'My Rating': toStars(book.displayRating ?? 0),
     Binding: BINDINGS[book.format] + (book.audioMinutes ? ` (${book.audioMinutes} minutes)` : ''),

@@ -3,6 +3,7 @@ import { createBookRecord } from '../books/createBookRecord';
 import { splitIntoBatches } from '../collections';
 import type { LibraryRecords } from '../libraryRecords';
 import { type LocalDate, toLocalNoon } from '../localDate';
+import { sumValues } from '../numbers';
 import { createRead, type Read } from '../reads/read';
 import type { Clipping } from './clippings/clippingsParser';
 import { type ClippingsPlan, isNewBook, type PlannedTitle } from './clippings/clippingsPlan';
@@ -28,7 +29,7 @@ interface NewBook {
 /** Returns the number of books that a CSV plan adds, or of quotes and notes for clippings. */
 export function countPlannedItems(plan: ImportPlan): number {
   return plan.format === 'clippings'
-    ? plan.titles.reduce((count, title) => count + title.quotes.length + title.notes.length, 0)
+    ? sumValues(plan.titles.map((title) => title.quotes.length + title.notes.length))
     : plan.addedRows.length;
 }
 

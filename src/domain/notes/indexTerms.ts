@@ -1,5 +1,6 @@
 import { stemmer } from 'stemmer';
 import { toSearchKey } from '../books/textKeys';
+import { removeSplitSurrogate } from '../text';
 import { RELATED_WORD_GROUPS } from './relatedWords';
 
 /** Thai, Lao, Myanmar, Khmer, kana, Han and Hangul, in which spaces do not delimit word stems. */
@@ -74,7 +75,7 @@ export function toStem(word: string): string {
   if (isUnsegmented(word)) return word;
   if (stemCache.size >= MAX_CACHE_SIZE) stemCache.clear();
   // The stemmer's patterns backtrack, so their input is bounded. Truncation can split a surrogate pair.
-  stem = computeStem(word.slice(0, 3 * MAX_STEM_LENGTH)).replace(/[\ud800-\udbff]$/, '');
+  stem = removeSplitSurrogate(computeStem(word.slice(0, 3 * MAX_STEM_LENGTH)));
   stemCache.set(word, stem);
   return stem;
 }

@@ -1,4 +1,5 @@
 import { toSearchKey } from '../books/textKeys';
+import { sliceExcerpt } from '../text';
 
 const MAX_PREVIEW_LENGTH = 500;
 const MAX_LEADING_LENGTH = 80;
@@ -7,16 +8,6 @@ const WORD_PATTERN = /[\p{L}\p{M}\p{N}'’]+/gu;
 interface PreviewSegment {
   text: string;
   isMatch: boolean;
-}
-
-/**
- * Returns at most `maxLength` UTF-16 code units of `text` from `start`, with an ellipsis at each
- * cut. It never splits a surrogate pair.
- */
-export function sliceExcerpt(text: string, start: number, maxLength: number): string {
-  const rest = start > 0 ? `…${text.slice(start).replace(/^[\udc00-\udfff]?\s*/, '')}` : text;
-  if (rest.length <= maxLength) return rest;
-  return `${rest.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
 /** Yields the [start, end) range of each match; the whole word where folding changed its letters. */

@@ -1,4 +1,4 @@
-import { clamp } from '../numbers';
+import { clamp, sumValues } from '../numbers';
 
 export const MAX_RECORDING_MINUTES = 30;
 export const WAVEFORM_LENGTH = 48;
@@ -22,7 +22,7 @@ export function resampleLevels(levels: number[], length: number): number[] {
   return Array.from({ length }, (_, index) => {
     const start = Math.floor((index * levels.length) / length);
     const end = Math.max(start + 1, Math.floor(((index + 1) * levels.length) / length));
-    const sum = levels.slice(start, end).reduce((total, level) => total + level, 0);
+    const sum = sumValues(levels.slice(start, end));
     return Math.round((sum / (end - start)) * 100) / 100;
   });
 }

@@ -1,5 +1,5 @@
 import { AppError } from '../appError';
-import { MAX_AUDIO_MINUTES, MAX_PAGE_COUNT } from '../books/book';
+import { getMaxLength } from '../books/book';
 import { HOUR_MS, type LocalDate, MINUTE_MS } from '../localDate';
 import type { Read } from '../reads/read';
 import type { Session } from '../sessions/session';
@@ -24,7 +24,7 @@ export interface PositionRange {
 }
 
 function getMaxPosition(read: Read): number {
-  return read.length ?? (read.format === 'audio' ? MAX_AUDIO_MINUTES : MAX_PAGE_COUNT);
+  return read.length ?? getMaxLength(read.format);
 }
 
 /** Returns the last session if neither it nor a later day has an entry. */

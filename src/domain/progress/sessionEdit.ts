@@ -1,6 +1,6 @@
 import { AppError } from '../appError';
 import { countDaysBetween, DAY_MS, type LocalDate, MINUTE_MS } from '../localDate';
-import type { Read } from '../reads/read';
+import { getEndDate, type Read } from '../reads/read';
 import { MAX_SESSION_MINUTES, type Session } from '../sessions/session';
 import { isInRange } from './readLog';
 
@@ -8,7 +8,7 @@ export const SESSION_MINUTES_RANGE = { min: 0, max: MAX_SESSION_MINUTES };
 
 /** Returns the latest date on which progress of `read` can be logged. */
 export function getLastLogDate(read: Read, today: LocalDate): LocalDate {
-  return read.finishedAt ?? read.abandonedAt ?? today;
+  return getEndDate(read) ?? today;
 }
 
 /** Returns the fields of an ended `session` after it is logged for `date`, lasting `minutes`. */

@@ -1,4 +1,5 @@
 import { groupItems } from '../collections';
+import { sumValues } from '../numbers';
 import { deskewBox, estimateTextAngle, type TextBox } from './deskew';
 import { type Box, getBoundingBox, getCenter, getSize, type Point, type Size } from './geometry';
 import { containsCjk, isMostlyRightToLeft, splitCjkText } from './scripts';
@@ -89,7 +90,7 @@ function assembleLines(fragments: Fragment[], textHeight: number, direction: num
 function splitWord(word: TextBox, lineIndex: number): PageWord[] {
   const texts = splitCjkText(word.text);
   const getWeight = (text: string) => (containsCjk(text) ? 2 : text.length);
-  const unitWidth = getSize(word).width / texts.reduce((sum, text) => sum + getWeight(text), 0);
+  const unitWidth = getSize(word).width / sumValues(texts.map(getWeight));
   let right = word.left;
   return texts.map((text, index) => {
     const left = right;

@@ -39,3 +39,7 @@ export function createRead(fields: RequiredFields & Partial<Read>): Read {
     ...fields,
   };
 }
+
+export function getEndDate(read: Read): LocalDate | null {
+  return read.finishedAt ?? read.abandonedAt;
+}

@@ -1,8 +1,8 @@
 import { AppError } from '../appError';
-import { MAX_AUDIO_MINUTES, MAX_PAGE_COUNT } from '../books/book';
+import { getMaxLength, MAX_AUDIO_MINUTES, MAX_PAGE_COUNT } from '../books/book';
 import { addDays, type LocalDate } from '../localDate';
 import { isValidRating, type Rating } from '../rating';
-import type { Read } from './read';
+import { getEndDate, type Read } from './read';
 import { hasSameUnit, type ReadSummary } from './readHistory';
 
 export function validateRating(rating: Rating | null): void {
@@ -12,10 +12,6 @@ export function validateRating(rating: Rating | null): void {
 export function assertNoActiveSession(reads: ReadSummary[]): void {
   const read = reads.find(({ activity }) => activity.hasActiveSession);
   if (read) throw new AppError('bookHasActiveSession', { readId: read.id });
-}
-
-export function getEndDate(read: Read): LocalDate | null {
-  return read.finishedAt ?? read.abandonedAt;
 }
 
 /** Returns today, or `startedAt` if travel or a clock change has put it after today. */
@@ -49,7 +45,7 @@ export type Edition = Pick<Read, 'format' | 'length'>;
 /** Checks `length`, and that the progress of `storedRead` keeps its unit and stays within it. */
 export function validateEdition({ format, length }: Edition, storedRead?: ReadSummary): void {
   const isAudio = format === 'audio';
-  const maxLength = isAudio ? MAX_AUDIO_MINUTES : MAX_PAGE_COUNT;
+  const maxLength = getMaxLength(format);
   if (length !== null && !(Number.isInteger(length) && length >= 1 && length <= maxLength)) {
     throw new AppError('readLengthInvalid', {
       length,

@@ -1,5 +1,6 @@
 import { AppError } from '../appError';
-import { collapseWhitespace, toSearchKey, toTagKey } from '../books/textKeys';
+import { toSearchKey, toTagKey } from '../books/textKeys';
+import { collapseWhitespace } from '../text';
 
 const MAX_TAG_LENGTH = 100;
 const MAX_SUGGESTION_COUNT = 12;

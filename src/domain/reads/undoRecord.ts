@@ -1,5 +1,5 @@
-import { hashText } from '../books/textKeys';
 import type { LibraryRecords } from '../libraryRecords';
+import { hashText } from '../text';
 import type { HistoryChange, ReadHistory } from './readHistory';
 import type { ShelfMove } from './shelfMoves';
 

@@ -7,9 +7,10 @@ import {
   type SpineBook,
 } from '../books/spineLayout';
 import { packSpineRows, SPINE_GAP } from '../books/spineRows';
-import { getSurname, hashText } from '../books/textKeys';
+import { getSurname } from '../books/textKeys';
 import { splitIntoBatches } from '../collections';
-import { sumValues } from '../stats/totals';
+import { sumValues } from '../numbers';
+import { hashText } from '../text';
 
 /** The space for books and boards, in design units. */
 export const ARTWORK_AREA = { width: 324, height: 336 };

@@ -17,7 +17,7 @@ export interface Period {
 /** The day on which a week starts: 0 for Sunday to 6 for Saturday. */
 export type FirstWeekday = number;
 
-const toDate = (day: Dayjs): LocalDate => day.format('YYYY-MM-DD');
+const formatIsoDate = (day: Dayjs): LocalDate => day.format('YYYY-MM-DD');
 
 /** Returns the index of `date` in its week, from 0 to 6. */
 export function getWeekdayIndex(date: LocalDate, firstWeekday: FirstWeekday): number {
@@ -26,7 +26,7 @@ export function getWeekdayIndex(date: LocalDate, firstWeekday: FirstWeekday): nu
 
 /** Moves `date` by `count` units. A day that the target month lacks becomes its last day. */
 export function addUnits(date: LocalDate, unit: PeriodUnit, count: number): LocalDate {
-  return toDate(dayjs.utc(date).add(count, unit));
+  return formatIsoDate(dayjs.utc(date).add(count, unit));
 }
 
 function createPeriod(start: LocalDate, unit: PeriodUnit): Period {
@@ -38,7 +38,7 @@ export function getPeriod(date: LocalDate, unit: PeriodUnit, firstWeekday: First
   const start =
     unit === 'week'
       ? addDays(date, -getWeekdayIndex(date, firstWeekday))
-      : toDate(dayjs.utc(date).startOf(unit));
+      : formatIsoDate(dayjs.utc(date).startOf(unit));
   return createPeriod(start, unit);
 }
 

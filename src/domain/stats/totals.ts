@@ -1,4 +1,5 @@
 import { type LocalDate, MINUTE_MS } from '../localDate';
+import { sumValues } from '../numbers';
 import { toStars } from '../rating';
 
 export const METRICS = ['pageCount', 'readMs', 'finishedCount'] as const;
@@ -7,10 +8,6 @@ export type Totals = Record<Metric, number>;
 
 export interface DayTotals extends Totals {
   date: LocalDate;
-}
-
-export function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 /** `ratingCounts[index]` is the number of reads rated `index + 1` half stars. */

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/services';
-import { useLifecycleEvent } from '../useLifecycleEvent';
+import { useForegroundEvent } from '../useLifecycleEvent';
 import { useToday } from '../useToday';
 import { cacheKeys } from './cacheKeys';
 import { useLocalQuery } from './useLocalQuery';
@@ -18,8 +18,6 @@ export function useOnDeviceAvailabilityQuery() {
     queryFn: ask.getOnDeviceAvailability,
     refetchInterval: ({ state }) => state.data === 'downloading' && DOWNLOAD_POLL_INTERVAL_MS,
   });
-  useLifecycleEvent((state) => {
-    if (state === 'foreground') void query.refetch();
-  });
+  useForegroundEvent(() => void query.refetch());
   return query;
 }

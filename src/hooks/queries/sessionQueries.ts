@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '@/contexts/services';
 import { SESSION_SCOPE } from '@/services/sessions/appSelection';
-import { useLifecycleEvent } from '../useLifecycleEvent';
+import { useForegroundEvent } from '../useLifecycleEvent';
 import { cacheKeys } from './cacheKeys';
 import { useLocalQuery } from './useLocalQuery';
 
@@ -22,8 +22,6 @@ export function useAuthorizationQuery() {
     queryFn: () => sessions.getAuthorization(),
     gcTime: 0,
   });
-  useLifecycleEvent((state) => {
-    if (state === 'foreground') void query.refetch();
-  });
+  useForegroundEvent(() => void query.refetch());
   return query;
 }

@@ -9,8 +9,8 @@ import { subscriptionStatusSchema } from '@hushleaf/contract/subscription';
 import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
 import { z } from 'zod';
 import { AppError } from '@/domain/appError';
-import { createSerialQueue } from '@/domain/serialQueue';
 import type { Dependencies } from '../serviceContext';
+import { createStoredIdGetter } from '../storedId';
 import { type ApiClient, REQUEST_TIMEOUT_MS } from './apiClient';
 
 const ANONYMOUS_ID_KEY = 'anonymousId';
@@ -37,16 +37,7 @@ export function createHttpApiClient(
   });
   http.interceptors.response.use(undefined, (error) => Promise.reject(toAppError(error)));
 
-  // The queue keeps concurrent first requests from creating two IDs.
-  const enqueue = createSerialQueue();
-  const getAnonymousId = () =>
-    enqueue(async () => {
-      const storedId = await secureStorage.getItem(ANONYMOUS_ID_KEY);
-      if (storedId) return storedId;
-      const newId = createId();
-      await secureStorage.setItem(ANONYMOUS_ID_KEY, newId);
-      return newId;
-    });
+  const getAnonymousId = createStoredIdGetter(secureStorage, ANONYMOUS_ID_KEY, createId);
 
   async function sendRequest<Body>(
     schema: z.ZodType<Body>,

@@ -4,6 +4,7 @@ import { type LibrarySnapshot, RECORD_SECTIONS } from '@/domain/backup/backupSch
 import { collectMediaPaths } from '@/domain/backup/librarySnapshot';
 import { normalizeRecords } from '@/domain/backup/normalizeRecords';
 import { splitIntoBatches } from '@/domain/collections';
+import { sumValues } from '@/domain/numbers';
 import type { FileStore, FileWriter } from '@/platform/files';
 import type { Checkpoint } from '../cooperativeScheduling';
 import { MEDIA_DIRECTORY } from '../mediaService';
@@ -57,7 +58,7 @@ export async function writeBackupFile(
     batches: splitIntoBatches<object>(snapshot.records[name], RECORDS_PER_WRITE),
   }));
   const mediaPaths = collectMediaPaths(snapshot);
-  const stepCount = sections.reduce((sum, { batches }) => sum + batches.length, mediaPaths.size);
+  const stepCount = sumValues(sections.map(({ batches }) => batches.length)) + mediaPaths.size;
   let stepIndex = 0;
   let mediaCount = 0;
 

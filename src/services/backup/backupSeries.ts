@@ -1,7 +1,7 @@
 import { readSetting, writeSetting } from '@/db/repositories/settingRepository';
 import { parseCloudFileName, selectExpiredBackups, toShortId } from '@/domain/backup/cloudBackups';
-import { createSerialQueue } from '@/domain/serialQueue';
 import type { Dependencies } from '../serviceContext';
+import { createStoredIdGetter } from '../storedId';
 import { BACKUP_SCOPE, backupSettings, type Upload } from './backupSettings';
 
 const INSTALL_ID_KEY = 'installId';
@@ -17,14 +17,9 @@ export function createBackupSeries({
   database,
   secureStorage,
 }: Dependencies<'cloudStorage' | 'createId' | 'database' | 'secureStorage'>) {
-  const enqueueIdTask = createSerialQueue();
-  const getInstallId = () =>
-    enqueueIdTask(async () => {
-      const storedId = await secureStorage.getItem(INSTALL_ID_KEY);
-      const installId = storedId ?? toShortId(createId());
-      if (!storedId) await secureStorage.setItem(INSTALL_ID_KEY, installId);
-      return installId;
-    });
+  const getInstallId = createStoredIdGetter(secureStorage, INSTALL_ID_KEY, () =>
+    toShortId(createId()),
+  );
 
   async function listUploads(): Promise<Upload[]> {
     const installId = await getInstallId();

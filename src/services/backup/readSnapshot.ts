@@ -1,8 +1,9 @@
+import { readAllPages } from '@/db/bulk';
 import type { Database } from '@/db/database';
 import { listRecordPage, readLibraryRevision } from '@/db/repositories/backupRepository';
 import { readSetting } from '@/db/repositories/settingRepository';
 import { type LibrarySnapshot, RECORD_SECTIONS } from '@/domain/backup/backupSchema';
-import { createEmptyRecords } from '@/domain/backup/librarySnapshot';
+import { createEmptyRecords } from '@/domain/libraryRecords';
 import { appSettings } from '@/domain/settings';
 import type { Checkpoint } from '../cooperativeScheduling';
 import type { Dependencies } from '../serviceContext';
@@ -12,16 +13,11 @@ async function readLibrary(read: Database['read'], checkpoint: Checkpoint) {
   const background = await read((executor) => readSetting(executor, appSettings.background));
   const records = createEmptyRecords();
   for (const [index, section] of RECORD_SECTIONS.entries()) {
-    let afterRowId = -1;
-    for (;;) {
-      const rows = await read((executor) => listRecordPage(executor, section, afterRowId));
-      if (rows.length === 0) break;
-      for (const { rowId, record } of rows) {
-        (records[section] as unknown[]).push(record);
-        afterRowId = rowId;
-      }
-      await checkpoint(index / RECORD_SECTIONS.length);
-    }
+    const rows = await readAllPages(
+      (afterRowId) => read((executor) => listRecordPage(executor, section, afterRowId)),
+      () => checkpoint(index / RECORD_SECTIONS.length),
+    );
+    (records[section] as unknown[]) = rows.map((row) => row.record);
   }
   return { revision, background, records };
 }

@@ -3,8 +3,9 @@ import { insertLibraryRecords } from '@/db/repositories/libraryRecordsRepository
 import { readSetting, writeSetting } from '@/db/repositories/settingRepository';
 import { AppError } from '@/domain/appError';
 import { type LibrarySnapshot, RECORD_SECTIONS } from '@/domain/backup/backupSchema';
-import { collectMediaPaths, createEmptyRecords } from '@/domain/backup/librarySnapshot';
+import { collectMediaPaths } from '@/domain/backup/librarySnapshot';
 import { splitIntoBatches } from '@/domain/collections';
+import { createEmptyRecords } from '@/domain/libraryRecords';
 import type { SerialQueue } from '@/domain/serialQueue';
 import { appSettings } from '@/domain/settings';
 import { CACHE_DIRECTORY } from '@/platform/files';

@@ -1,6 +1,10 @@
 import { getBook } from '@/db/repositories/bookRepository';
 import { findEntries } from '@/db/repositories/noteEntryRepository';
-import { deleteEntryRow, listReferencedMedia, upsertEntry } from '@/db/repositories/noteRepository';
+import {
+  deleteEntryRow,
+  filterReferencedPaths,
+  upsertEntry,
+} from '@/db/repositories/noteRepository';
 import { readSetting, writeSetting } from '@/db/repositories/settingRepository';
 import { AppError } from '@/domain/appError';
 import {
@@ -68,7 +72,7 @@ export function createNoteDeletion({
         const paths = pending.map(({ path }) => path);
         const usedPaths = new Set([
           ...undoable.map(({ path }) => path),
-          ...(await listReferencedMedia(executor, paths)),
+          ...(await filterReferencedPaths(executor, paths)),
         ]);
         return paths.filter((path) => !usedPaths.has(path));
       }, 'settings');

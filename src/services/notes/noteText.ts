@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import type { BookRecord } from '@/domain/books/book';
-import { collapseWhitespace } from '@/domain/books/textKeys';
 import { toLocalDate } from '@/domain/localDate';
 import { getEntryText, NOTE_KINDS, type NoteEntry } from '@/domain/notes/noteEntry';
 import { formatAudioTime } from '@/domain/notes/recording';
+import { collapseWhitespace } from '@/domain/text';
 import { formatDate, joinDetails } from '@/i18n/format';
 
 type BookCredit = Pick<BookRecord, 'title' | 'authors'>;

@@ -1,14 +1,12 @@
 import type { Executor } from '@/db/database';
 import { updateBook } from '@/db/repositories/bookRepository';
+import { getReadLog, getReadPosition, replaceEntries } from '@/db/repositories/progressRepository';
+import { findActiveRead, updateRead } from '@/db/repositories/readRepository';
 import {
   deleteEndedSession,
   findSessionReadId,
-  getReadLog,
-  getReadPosition,
-  replaceEntries,
   updateEndedSession,
-} from '@/db/repositories/progressRepository';
-import { findActiveRead, updateRead } from '@/db/repositories/readRepository';
+} from '@/db/repositories/sessionRepository';
 import { AppError } from '@/domain/appError';
 import { type LocalDate, toLocalDate } from '@/domain/localDate';
 import {

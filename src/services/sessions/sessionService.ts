@@ -5,6 +5,7 @@ import { findActiveRead } from '@/db/repositories/readRepository';
 import {
   clearPendingLogs,
   findActiveSession,
+  findCurrentSession,
   insertSession,
 } from '@/db/repositories/sessionRepository';
 import { readSetting, writeSetting } from '@/db/repositories/settingRepository';
@@ -22,7 +23,7 @@ import {
 import type { Dependencies } from '../serviceContext';
 import { createAppSelector, readAppSelection } from './appSelection';
 import { createSessionEnforcer } from './sessionEnforcer';
-import { createStatusPublisher, findCurrentSession } from './statusPublisher';
+import { createStatusPublisher } from './statusPublisher';
 
 interface SessionRequest {
   bookId: string;

@@ -4,11 +4,10 @@ import { getBook } from '@/db/repositories/bookRepository';
 import { findCurrentBook } from '@/db/repositories/libraryRepository';
 import { getReadPosition } from '@/db/repositories/progressRepository';
 import { findActiveRead } from '@/db/repositories/readRepository';
-import { findActiveSession, findPendingLogSession } from '@/db/repositories/sessionRepository';
+import { findCurrentSession } from '@/db/repositories/sessionRepository';
 import { getCurrentStreak } from '@/db/repositories/streakRepository';
 import type { Book } from '@/domain/books/book';
 import { addDays, toLocalDate, toLocalNoon } from '@/domain/localDate';
-import type { Session } from '@/domain/sessions/session';
 import { getPlannedMs, getUnlockAtMs } from '@/domain/sessions/sessionTiming';
 import { formatPosition } from '@/i18n/positionLabels';
 import type { LocalNotification } from '@/platform/notifications';
@@ -16,11 +15,6 @@ import type { SessionStatus, StatusBook } from '@/platform/sessionStatus';
 import type { Dependencies } from '../serviceContext';
 
 const END_NOTIFICATION_ID = 'session-end';
-
-/** Finds the active session, else the one that awaits its log. */
-export async function findCurrentSession(executor: Executor): Promise<Session | null> {
-  return (await findActiveSession(executor)) ?? findPendingLogSession(executor);
-}
 
 function toStatusBook({ id, title, authors, spineColor }: Book): StatusBook {
   return { id, title, author: authors.join(', ') || null, spineColor };

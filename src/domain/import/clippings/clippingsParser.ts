@@ -1,5 +1,5 @@
-import { collapseWhitespace } from '../../books/textKeys';
 import { ITEMS_PER_STEP, type Steps } from '../../steps';
+import { collapseWhitespace } from '../../text';
 import { findEnd, normalizeLineEnds } from '../fileText';
 import { memoizeLastCall } from './memoizeLastCall';
 import { type ClippingMetadata, createMetadataParser } from './metadataLine';

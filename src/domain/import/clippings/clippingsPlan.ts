@@ -1,7 +1,7 @@
 import type { Shelf } from '../../books/book';
-import { collapseWhitespace } from '../../books/textKeys';
 import { appendToGroup, groupItems } from '../../collections';
 import { forEachInSteps, scaleSteps, type Steps } from '../../steps';
+import { collapseWhitespace } from '../../text';
 import type { LibraryBook } from '../importedBook';
 import type { Clipping, ClippingsFile, EntrySkipReason } from './clippingsParser';
 import { findSupersededIndexes } from './supersededHighlights';

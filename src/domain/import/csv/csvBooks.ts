@@ -1,12 +1,12 @@
 import { AppError } from '../../appError';
 import { getBookLength, MAX_AUDIO_MINUTES, MAX_PAGE_COUNT } from '../../books/book';
-import { collapseWhitespace } from '../../books/textKeys';
 import { toMatchKey, toSeriesKey } from '../../books/titleParts';
 import { parseQuotedList } from '../../export/csvCells';
 import { NOTE_SEPARATOR } from '../../export/libraryCsv';
-import { parseReadHistory } from '../../export/readHistory';
+import { parseReadHistory } from '../../export/readHistoryColumn';
 import { MAX_RATING, toStars } from '../../rating';
 import { forEachInSteps, type Steps } from '../../steps';
+import { collapseWhitespace } from '../../text';
 import type { ImportedBook, ImportedRead } from '../importedBook';
 import { MAX_RECORD_COUNT } from '../limits';
 import { type DateOrder, parseDate, parseDateRanges } from './csvDates';

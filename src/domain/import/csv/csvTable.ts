@@ -1,6 +1,6 @@
 import { AppError, hasErrorCode } from '../../appError';
 import { unescapeFormula } from '../../export/csvCells';
-import { READ_HISTORY_COLUMN } from '../../export/readHistory';
+import { READ_HISTORY_COLUMN } from '../../export/readHistoryColumn';
 import { ITEMS_PER_STEP, type Steps } from '../../steps';
 import { findEnd } from '../fileText';
 import { MAX_RECORD_COUNT } from '../limits';

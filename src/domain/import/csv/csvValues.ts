@@ -1,7 +1,8 @@
 import { parseIsbn } from '@hushleaf/contract/isbn';
 import type { BookFormat } from '../../books/book';
-import { collapseWhitespace, isNameSuffix } from '../../books/textKeys';
+import { isNameSuffix } from '../../books/textKeys';
 import { normalizeDigits, parseWholeNumber } from '../../numbers';
+import { collapseWhitespace } from '../../text';
 
 const DECIMAL_PATTERN = /^\d*([.,]\d+)?(e[+-]?\d+)?$/i;
 const LINE_BREAK_TAG_PATTERN = /<\/?br\b[^<>]*>|<\/(?:p|div|li|blockquote|h[1-6])\s*>/gi;

@@ -1,8 +1,8 @@
-import { BOOK_FORMATS, MAX_AUDIO_MINUTES, MAX_PAGE_COUNT } from '../books/book';
+import { BOOK_FORMATS, getMaxLength } from '../books/book';
 import { createDate } from '../import/calendar';
 import type { ImportedRead } from '../import/importedBook';
 import { isValidRating, toStars } from '../rating';
-import { type Read, READ_STATUSES } from '../reads/read';
+import { getEndDate, type Read, READ_STATUSES } from '../reads/read';
 
 /** The export's own column. Its presence marks a file as written by Hushleaf. */
 export const READ_HISTORY_COLUMN = 'Hushleaf Reads';
@@ -14,7 +14,7 @@ const READ_PATTERN =
 export function formatReadHistory(reads: Read[]): string {
   const formatRead = (read: Read) =>
     [
-      `${read.status} ${read.finishedAt ?? read.abandonedAt ?? ''}`.trim(),
+      `${read.status} ${getEndDate(read) ?? ''}`.trim(),
       read.startedAt && `started ${read.startedAt}`,
       read.rating && `rated ${toStars(read.rating)}`,
       read.format,
@@ -36,6 +36,7 @@ function parseRead(text: string): ImportedRead | null {
     READ_PATTERN.exec(text.trim().toLowerCase()) ?? [];
   const status = READ_STATUSES.find((name) => name === statusName);
   const format = BOOK_FORMATS.find((name) => name === formatName);
+  if (!status || !format) return null;
   const rating = stars ? Number(stars) * 2 : null;
   const length = lengthText ? Number(lengthText) : null;
   const isValid =
@@ -43,10 +44,8 @@ function parseRead(text: string): ImportedRead | null {
     isAbsentOrDate(endedAt) &&
     !(startedAt && endedAt && startedAt > endedAt) &&
     (rating === null || isValidRating(rating)) &&
-    (length ?? 0) <= (format === 'audio' ? MAX_AUDIO_MINUTES : MAX_PAGE_COUNT);
-  return status && format && isValid
-    ? { status, startedAt, endedAt, rating, format, length }
-    : null;
+    (length ?? 0) <= getMaxLength(format);
+  return isValid ? { status, startedAt, endedAt, rating, format, length } : null;
 }
 
 /** Inverts `formatReadHistory`. An item that cannot be read gives null. */
