@@ -1,5 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
 
+// Expo CLI sets NODE_ENV for every build. Static analysis tools load this file without it.
+if (
+  process.env.NODE_ENV &&
+  !/^https?:\/\/[^\s/]+\S*$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')
+) {
+  throw new Error(
+    'EXPO_PUBLIC_API_URL must be the URL of the API, such as https://api.example.com',
+  );
+}
+
 const APPLICATION_ID = 'app.hushleaf';
 const ICLOUD_CONTAINERS = [`iCloud.${APPLICATION_ID}`];
 const PRIMARY_COLOR = '#7434d9';
@@ -99,7 +109,8 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-image',
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
-    'expo-localization',
+    // The text is English in every locale, so a right-to-left locale must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: PRIMARY_COLOR }],
     // Its own backup rules would exclude the database.
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],

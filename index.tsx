@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '@/App';
 import { createDatabase } from '@/db/database';
@@ -29,11 +30,11 @@ import { temporaryFiles } from '@/platform/native/temporaryFiles';
 import { createTextRecognition } from '@/platform/native/textRecognition';
 import { createHttpApiClient } from '@/services/api/httpApiClient';
 import type { AppDependencies } from '@/services/dependencies';
+import { usePreferences } from '@/stores/preferences';
 
 function createProductionDependencies(): AppDependencies {
-  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (!apiUrl)
-    throw new Error('EXPO_PUBLIC_API_URL must hold the API address when the app is built');
+  // app.config.ts fails the build without it.
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL!;
   return {
     configuration: { minSessionMinutes: 5, appVersion: Constants.expoConfig?.version ?? '' },
     openDatabase: async (fileName) => createDatabase(await openSqliteConnection(fileName)),
@@ -65,6 +66,12 @@ function createProductionDependencies(): AppDependencies {
 }
 
 const dependencies = createProductionDependencies();
+
+// System dialogs, menus and pickers follow the reader's choice of appearance.
+usePreferences.subscribe(({ appearance }, previous) => {
+  if (appearance === previous.appearance) return;
+  Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+});
 
 registerRootComponent(() => (
   <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -37,7 +37,8 @@ export function RootNavigator() {
   const isOnboardingDone = usePreferences((preferences) => preferences.isOnboardingDone);
   const isMotionReduced = useReducedMotion();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    // iOS 26's full-screen back swipe would compete with dragging a rating, chart or highlight.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       {isOnboardingDone ? (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

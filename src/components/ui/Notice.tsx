@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '@/contexts/theme';
+import { useAnnouncement } from '@/hooks/announcements';
 import { radii } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -17,6 +18,7 @@ interface NoticeProps {
 /** A tinted message within a screen, announced when it appears. */
 export function Notice({ message, title, icon, isError, children }: NoticeProps) {
   const { colors } = useAppTheme();
+  useAnnouncement(title ? `${title}\n${message}` : message, { isAlert: true });
   return (
     <View
       role="alert"

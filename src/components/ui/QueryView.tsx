@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { hasErrorCode } from '@/domain/appError';
+import { useAnnouncement } from '@/hooks/announcements';
 import { getErrorMessage } from '@/i18n/format';
 import { MessageView } from './MessageView';
 import { PushButton } from './PushButton';
@@ -17,12 +18,14 @@ interface QueryViewProps<Data> {
 /** Renders a query's loading state, its error with a retry button, or its data. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
   const { t } = useTranslation();
+  const errorMessage = query.error ? getErrorMessage(query.error) : '';
+  useAnnouncement(errorMessage, { isAlert: true });
   if (query.error) {
     return (
       <MessageView
         icon="alert-circle-outline"
         title={t('common.loadFailed')}
-        message={getErrorMessage(query.error)}
+        message={errorMessage}
       >
         {!hasErrorCode(query.error, 'bookNotFound', 'readNotFound') && (
           <PushButton

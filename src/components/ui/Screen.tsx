@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, type Ref, use, useState } from 'react';
+import { type ReactNode, type RefObject, use, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '@/contexts/theme';
 import { GUTTER } from '@/theme/metrics';
+import { useFocusedInputScroll } from './keyboardHooks';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 const HEADER_BACKGROUND_OFFSET = 24;
@@ -28,7 +29,7 @@ interface ScreenProps extends ScreenHeaderProps {
   /** Lays the footer over the content, which then needs a bottom padding in `contentStyle`. */
   isFooterFloating?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 /** The layout of every screen: header, body and footer, clear of the system bars and keyboard. */
@@ -40,7 +41,7 @@ export function Screen({
   footer,
   isFooterFloating,
   contentStyle,
-  scrollRef,
+  scrollRef: providedScrollRef,
   ...headerProps
 }: ScreenProps) {
   const { colors } = useAppTheme();
@@ -49,6 +50,9 @@ export function Screen({
     use(BottomTabBarHeightContext) === undefined ? Math.max(insets.bottom, GUTTER) : GUTTER;
   const [isBackgroundVisible, setIsBackgroundVisible] = useState(false);
   const [isTitleVisible, setIsTitleVisible] = useState(false);
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollRef = providedScrollRef ?? defaultScrollRef;
+  const handleScrollLayout = useFocusedInputScroll(scrollRef);
 
   function updateHeader(scrollOffset: number) {
     if (titleRevealOffset === undefined) return;
@@ -59,6 +63,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so a footer keeps only a gutter above it.
+      keyboardVerticalOffset={footer ? GUTTER - bottomPadding : 0}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       {background}
@@ -73,6 +79,7 @@ export function Screen({
           ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
+          onLayout={handleScrollLayout}
           scrollEventThrottle={32}
           onScroll={(event) => updateHeader(event.nativeEvent.contentOffset.y)}
           contentContainerStyle={[

@@ -1,16 +1,27 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Platform,
+  Pressable,
+  type ScrollView,
+  StyleSheet,
+  type Text,
+  View,
+} from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentSheet } from '@/contexts/sheets';
 import { useAppTheme } from '@/contexts/theme';
 import { durationsMs, GUTTER, radii } from '@/theme/metrics';
 import { AppText } from './AppText';
+import { useFocusedInputScroll } from './keyboardHooks';
 
 const ANIMATION = { duration: durationsMs.sheet, easing: Easing.out(Easing.cubic) };
 
@@ -48,6 +59,10 @@ export function Sheet({ title, subtitle, isTitleCentered, onRequestClose, childr
   const insets = useSafeAreaInsets();
   const { isClosing, closeSheet, setIsGuarded } = useCurrentSheet();
   const sheetRef = useRef<BottomSheet>(null);
+  const titleRef = useRef<Text>(null);
+  const hasOpenedRef = useRef(false);
+  const scrollRef = useRef<ScrollView & BottomSheetScrollViewMethods>(null);
+  const handleScrollLayout = useFocusedInputScroll(scrollRef);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   const requestClose = onRequestClose ?? closeSheet;
@@ -62,16 +77,25 @@ export function Sheet({ title, subtitle, isTitleCentered, onRequestClose, childr
     return true;
   });
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || isClosing) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, []);
+  }, [isClosing]);
+
+  function focusTitleOnOpen(index: number) {
+    if (Platform.OS === 'web' || index < 0 || hasOpenedRef.current || !titleRef.current) return;
+    hasOpenedRef.current = true;
+    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
 
   return (
     <View
+      // A collapsed view would not receive VoiceOver's escape gesture.
+      collapsable={false}
       role="dialog"
       aria-modal
-      aria-label={title}
+      // TalkBack would stop on a labelled container and then repeat the label as the heading.
+      aria-label={Platform.OS === 'web' ? title : undefined}
       onAccessibilityEscape={requestClose}
       style={styles.fill}
     >
@@ -98,12 +122,18 @@ export function Sheet({ title, subtitle, isTitleCentered, onRequestClose, childr
         activeOffsetY={[-12, 12]}
         failOffsetX={[-12, 12]}
         keyboardBlurBehavior="restore"
+        onChange={focusTitleOnOpen}
         onClose={closeSheet}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onLayout={handleScrollLayout}
+        >
           <View style={[styles.content, { paddingBottom: Math.max(insets.bottom, GUTTER) }]}>
             <View style={styles.titles}>
               <AppText
+                ref={titleRef}
                 role="heading"
                 variant="heading"
                 isCentered={isTitleCentered}

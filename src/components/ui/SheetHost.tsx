@@ -59,7 +59,8 @@ export function SheetHost({ children }: { children: ReactNode }) {
   const topEntry = entries.filter((entry) => !entry.isClosing).pop();
   return (
     <OpenSheetContext value={openSheet}>
-      <View aria-hidden={topEntry !== undefined} style={styles.content}>
+      {/* A collapsable view would reparent the native screens whenever `aria-hidden` changes. */}
+      <View collapsable={false} aria-hidden={topEntry !== undefined} style={styles.content}>
         <DismissSheetsContext value={dismissSheets}>{children}</DismissSheetsContext>
       </View>
       {entries.map((entry) => (

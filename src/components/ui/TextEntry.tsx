@@ -1,9 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { colord } from 'colord';
 import { type ComponentType, type Ref, use } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { CurrentSheetContext } from '@/contexts/sheets';
 import { useAppTheme } from '@/contexts/theme';
 import { fontFamilies } from '@/theme/typography';
+
+/** Android draws `selectionColor` as given behind selected text; iOS makes it translucent. */
+const SELECTION_OPACITY = Platform.OS === 'android' ? 0.35 : 1;
 
 export interface TextEntryProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -18,7 +22,9 @@ export function TextEntry({ style, ...props }: TextEntryProps) {
   return (
     <Input
       placeholderTextColor={colors.mutedText}
-      selectionColor={colors.accentFill}
+      selectionColor={colord(colors.accentFill).alpha(SELECTION_OPACITY).toHex()}
+      selectionHandleColor={colors.accentFill}
+      cursorColor={colors.accentFill}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       style={[styles.input, { color: colors.text }, style]}

@@ -1,19 +1,26 @@
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { useAppTheme } from '@/contexts/theme';
-import { radii, shadows } from '@/theme/metrics';
+import { GUTTER, radii, shadows } from '@/theme/metrics';
 import { textVariants } from '@/theme/typography';
 import { Icon } from './Icon';
+import { useKeyboardOverlap } from './keyboardHooks';
 
 /** Keeps toasts above the tab bar and the action bar of a screen. */
-const BOTTOM_OFFSET = 92;
+const BAR_CLEARANCE = 64;
+const MIN_BOTTOM_INSET = 28;
 
 export function ToastHost() {
   const { colors, isDark } = useAppTheme();
+  const bottomInset = Math.max(MIN_BOTTOM_INSET, useSafeAreaInsets().bottom);
+  const keyboardOverlap = useKeyboardOverlap();
   return (
     <Toaster
       position="bottom-center"
-      offset={BOTTOM_OFFSET}
+      offset={BAR_CLEARANCE + Math.max(bottomInset, keyboardOverlap + GUTTER)}
+      // The iOS overlay is modal: VoiceOver could reach nothing else while a toast shows.
+      fullWindowOverlay={false}
       visibleToasts={1}
       duration={3_000}
       theme={isDark ? 'dark' : 'light'}

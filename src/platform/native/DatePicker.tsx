@@ -30,9 +30,14 @@ function DialogDatePicker(props: DatePickerProps) {
       ...toPickerDates(props),
       onValueChange: (_, date) => props.onComplete(toLocalDate(date.getTime())),
       onDismiss: () => props.onComplete(null),
+      onError: () => props.onComplete(null),
     }),
   );
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+    openDialog();
+    // `dismiss` rejects when the activity, and so the dialog, is already gone.
+    return () => void DateTimePickerAndroid.dismiss('date').catch(() => undefined);
+  }, []);
   return null;
 }
 
