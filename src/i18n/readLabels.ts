@@ -52,7 +52,7 @@ export function formatReadDates(read: Read): string {
   }
   const isSameYear = getYear(startedAt) === getYear(endedAt);
   const start = formatDate(startedAt, isSameYear ? { day: 'numeric', month: 'short' } : undefined);
-  return t('reads.dateRange', { start, end });
+  return t('common.dateRange', { start, end });
 }
 
 /** Returns the format, length, time read and session count. */

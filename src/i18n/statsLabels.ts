@@ -29,7 +29,7 @@ export function formatPeriod({ start, end }: Period, unit: PeriodUnit): string {
   if (unit === 'year') return start.slice(0, 4);
   if (unit === 'month')
     return formatDate(start, { month: 'long', year: 'numeric', calendar: 'gregory' });
-  return t('stats.trends.dateRange', {
+  return t('common.dateRange', {
     start: formatDayAndMonth(start),
     end: formatDayAndMonth(end),
   });

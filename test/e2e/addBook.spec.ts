@@ -84,7 +84,7 @@ test('offline search offers manual entry, which validates and keeps typed text',
   await app.pressButton('Add another author');
   await app.getByRole('textbox', 'Author 2').fill('Patricia Ingham');
   await app.getByRole('textbox', 'ISBN').fill('0-14-143988-3');
-  await app.pressButton('Add to To read');
+  await app.pressButton('Add to “To read”');
   await expect(app.getByText('That isn’t a valid ISBN')).toBeVisible();
   await app.pressButton('Back');
   await app.pressButton('Keep editing');
@@ -141,7 +141,7 @@ test('scanning ignores other codes, adds a known ISBN and falls back to the form
   await expect(app.getByRole('textbox', 'ISBN')).toHaveValue('9780000000002');
   expect(lookupPaths).toEqual(['/books/isbn/9780451529176', '/books/isbn/9780000000002']);
   await app.getByRole('textbox', 'Title').fill('Parish Recipes');
-  await app.pressButton('Add to To read');
+  await app.pressButton('Add to “To read”');
   await expect(getSpine(app, 'To read', 'Parish Recipes')).toBeVisible();
   await expect(getSpine(app, 'To read', 'Middlemarch, Eliot')).toBeVisible();
 

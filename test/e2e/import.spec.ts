@@ -30,7 +30,7 @@ test('acceptance check 11: four highlights attach to an existing book', async ({
     await app.getByRole('radio', choice).click();
   }
   await chooseForTitle(/Kindle User Guide/, 'Skip this book');
-  await chooseForTitle(/Moby-Dick/, 'Add to “Finished”');
+  await chooseForTitle(/Moby-Dick/, 'Add to Finished');
   await chooseForTitle(/garden-handbook/, 'Attach to a book in my library');
   await app.getByRole('searchbox', 'Search your library').fill('garden');
   await app
@@ -111,7 +111,7 @@ test('a malformed file names its fault, ambiguous dates ask, and a declined look
   await app.pressButton(/Day first/);
   await app.getByRole('switch', /Find covers/).click();
   await app.pressButton('Import 1 book');
-  await app.pressButton('Go to library');
+  await app.pressButton('Go to my library');
   await expect(app.getByRole('button', /^Emma/)).toBeVisible();
   expect(await app.runSql('select last_finished_at, is_lookup_pending from books')).toEqual([
     ['2024-04-03', 0],

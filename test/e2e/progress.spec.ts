@@ -61,7 +61,7 @@ test('acceptance check 5: page 120 of a 100-page book shows a validation error',
 
 test('an audiobook is logged in hours and minutes, up to its length', async ({ app }) => {
   const read = await launchWithPendingLog(app, { format: 'audio', audioMinutes: 250 }, 70);
-  await expect(getLogSheet(app)).toContainText('25 minutes listened');
+  await expect(getLogSheet(app)).toContainText('You listened for 25 minutes');
   await expect(app.getByRole('textbox', 'Minutes')).toHaveValue('35');
   await submitValue(app, 'Hours', '4');
   await expectAlert(app, 'Enter a position from 1 h 10 min to 4 h 10 min.');

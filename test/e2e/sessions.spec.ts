@@ -93,7 +93,7 @@ test('a block survives a kill and a reboot, lifts without the app, and is logged
   await expect(getMirror(app, 'Widget')).toContainText('Log your progress');
 
   await app.reopenApp();
-  await expect(getLogSheet(app)).toContainText('45 minutes read');
+  await expect(getLogSheet(app)).toContainText('You read for 45 minutes');
   await expect(async () => {
     await app.getByRole('button', 'Close sheet').click({ position: { x: 190, y: 80 } });
     await expect(getLogSheet(app)).toBeHidden({ timeout: 1000 });

@@ -21,7 +21,7 @@ export function useAddBook(onSave: () => void) {
     shelf: defaultShelfStore.getState().shelf,
     finish: { finishedAt: today, rating: null },
   });
-  const shelf = t(`common.shelves.${choice.shelf}`);
+  const shelf = t(`common.shelvesInSentence.${choice.shelf}`);
 
   async function addBook(book: NewBook, { isAddingAnother = false } = {}) {
     const result = await library.addBook(book, choice);

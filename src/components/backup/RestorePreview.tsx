@@ -43,7 +43,7 @@ export function RestorePreview({ snapshot, isBusy, onConfirm, onCancel }: Restor
         <MessageView
           icon="shield-checkmark-outline"
           title={t('backup.restore.previewTitle')}
-          message={t('backup.restore.previewMessage', { instant })}
+          message={instant}
         />
       </View>
       <QueryView query={query}>

@@ -20,7 +20,7 @@ export function DuplicateNotice({ history, onStartReading }: DuplicateNoticeProp
     <Notice
       icon="library-outline"
       title={t('reads.book.duplicateTitle')}
-      message={t('reads.book.duplicateMessage', { shelf: t(`common.shelves.${shelf}`) })}
+      message={t('reads.book.duplicateMessage', { shelf: t(`common.shelvesInSentence.${shelf}`) })}
     >
       {shelf !== 'reading' && (
         <TextButton label={getStartReadingLabel(history)} onPress={onStartReading} />

@@ -17,6 +17,7 @@ export function BookFormFields({ form }: { form: ReturnType<typeof useBookForm> 
         control={control}
         name="title"
         label={t('library.form.title')}
+        hint={form.formState.defaultValues?.title ? undefined : t('library.form.titleHint')}
         autoCapitalize="words"
         enterKeyHint="next"
         submitBehavior="submit"

@@ -26,8 +26,8 @@ export function ClippingsTitleRow({
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const counts = joinDetails(
-    quotes.length > 0 && t('imports.quoteCount', { count: quotes.length }),
-    notes.length > 0 && t('imports.noteCount', { count: notes.length }),
+    quotes.length > 0 && t('reads.counts.quotes', { count: quotes.length }),
+    notes.length > 0 && t('reads.counts.notes', { count: notes.length }),
   );
 
   function describeOutcome(): string {
@@ -46,7 +46,7 @@ export function ClippingsTitleRow({
         subtitle={t('imports.choiceSubtitle')}
         items={[
           ...SHELVES.map((shelf) => ({
-            label: t('imports.addToShelf', { shelf: t(`common.shelves.${shelf}`) }),
+            label: t('library.add.addToShelf', { shelf: t(`common.shelvesInSentence.${shelf}`) }),
             icon: SHELF_ICONS[shelf],
             isSelected: choice.action === 'add' && choice.shelf === shelf,
             onPress: () => choose({ action: 'add', shelf }),

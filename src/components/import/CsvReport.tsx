@@ -36,7 +36,7 @@ function describeOutcome(row: ReportedRow, group: RowGroupName): string {
         count > Number(book.shelf === 'finished') && t('imports.readCount', { count }),
         book.shelf === 'toRead' &&
           book.reads.at(-1)?.status === 'abandoned' &&
-          t('imports.didNotFinish'),
+          t('reads.statuses.abandoned'),
       );
     }
     case 'merged':

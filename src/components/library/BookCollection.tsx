@@ -79,7 +79,7 @@ const LibraryBookRow = memo(function LibraryBookRow({
     finishedReadCount > 0
       ? joinDetails(
           lastFinishedAt ? formatDate(lastFinishedAt) : t('reads.readEarlier'),
-          finishedReadCount > 1 && t('library.shelf.readCount', { count: finishedReadCount }),
+          finishedReadCount > 1 && t('reads.counts.reads', { count: finishedReadCount }),
         )
       : joinDetails(format !== 'print' && t(`common.formats.${format}`), length);
   return (

@@ -47,7 +47,7 @@ export function FocusIllustration() {
         ))}
       </View>
       <AppText variant="strong" color="accentText" allowFontScaling={false}>
-        {t('settings.onboarding.focus.blocked')}
+        {t('sessions.active.blockedApps', { count: 3 })}
       </AppText>
     </View>
   );

@@ -23,6 +23,7 @@ interface NumberBoxProps {
   fontSize: number;
   isInvalid: boolean;
   onChangeText(text: string): void;
+  onSubmitEditing?(): void;
 }
 
 function NumberBox({ label, suffix, fontSize, isInvalid, ...inputProps }: NumberBoxProps) {
@@ -53,8 +54,14 @@ function NumberBox({ label, suffix, fontSize, isInvalid, ...inputProps }: Number
   );
 }
 
+interface PositionInputProps {
+  field: ReturnType<typeof usePositionDraft>;
+  /** Called by the keyboard's return key in the last box. */
+  onSubmit?(): void;
+}
+
 /** Enters a page, a percentage or an audio position. */
-export function PositionInput({ field }: { field: ReturnType<typeof usePositionDraft> }) {
+export function PositionInput({ field, onSubmit }: PositionInputProps) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { read, range, draft, nearestPosition, errorMessage } = field;
@@ -98,6 +105,7 @@ export function PositionInput({ field }: { field: ReturnType<typeof usePositionD
             value={draft.text}
             suffix={suffixes[draft.unit]}
             onChangeText={(text) => field.changeText({ text })}
+            onSubmitEditing={onSubmit}
           />
         </View>
         <RoundButton
@@ -120,7 +128,9 @@ export function PositionInput({ field }: { field: ReturnType<typeof usePositionD
           {read.length !== null && <LinearProgress fraction={nearestPosition / read.length} />}
           <View style={styles.amounts}>
             <AppText variant="caption" color="mutedText">
-              {t('progress.gained', { amount: formatAmount(read, nearestPosition - range.min) })}
+              {nearestPosition === range.min
+                ? t('progress.nothingGained')
+                : t('progress.gained', { amount: formatAmount(read, nearestPosition - range.min) })}
             </AppText>
             {read.length !== null && (
               <AppText variant="caption" color="mutedText">

@@ -1,25 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useCurrentSheet } from '@/contexts/sheets';
-import { showToast } from '@/hooks/toasts';
-import { useAction } from '@/hooks/useAction';
 import { PushButton } from '../ui/PushButton';
+import { type SaveProgressOptions, useSaveProgress } from './useSaveProgress';
 
-interface SaveProgressButtonProps {
-  /** Returns null if the form is invalid. */
-  submitPosition(): number | null;
-  onSave(position: number): Promise<void>;
-}
-
-/** Saves a valid position and closes the sheet. */
-export function SaveProgressButton({ submitPosition, onSave }: SaveProgressButtonProps) {
+export function SaveProgressButton(options: SaveProgressOptions) {
   const { t } = useTranslation();
-  const { closeSheet } = useCurrentSheet();
-  const save = useAction(async () => {
-    const position = submitPosition();
-    if (position === null) return;
-    await onSave(position);
-    closeSheet();
-    showToast(t('progress.saved'));
-  });
+  const save = useSaveProgress(options);
   return <PushButton label={t('progress.save')} onPress={save.run} />;
 }

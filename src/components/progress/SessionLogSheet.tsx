@@ -16,7 +16,7 @@ import { PushButton } from '../ui/PushButton';
 import { QuerySheet } from '../ui/QuerySheet';
 import { Sheet } from '../ui/Sheet';
 import { PositionInput } from './PositionInput';
-import { SaveProgressButton } from './SaveProgressButton';
+import { useSaveProgress } from './useSaveProgress';
 
 function SessionLogForm({ log, sessionId }: { log: ReadLog; sessionId: string }) {
   const { t } = useTranslation();
@@ -34,6 +34,10 @@ function SessionLogForm({ log, sessionId }: { log: ReadLog; sessionId: string })
     range,
     read.format === 'audio' ? Math.min(range.min + minutes, range.max) : range.min,
   );
+  const save = useSaveProgress({
+    submitPosition: field.submitPosition,
+    onSave: (position) => progress.saveProgress({ readId: read.id, sessionId, date, position }),
+  });
   const requestClose = useSheetDiscardGuard(field.isChanged);
   const titleKey = read.format === 'audio' ? 'progress.minutesListened' : 'progress.minutesRead';
 
@@ -52,14 +56,9 @@ function SessionLogForm({ log, sessionId }: { log: ReadLog; sessionId: string })
           </AppText>
         </View>
       )}
-      <PositionInput field={field} />
+      <PositionInput field={field} onSubmit={() => save.run()} />
       <View style={styles.buttons}>
-        <SaveProgressButton
-          submitPosition={field.submitPosition}
-          onSave={(position) =>
-            progress.saveProgress({ readId: read.id, sessionId, date, position })
-          }
-        />
+        <PushButton label={t('progress.save')} onPress={save.run} />
         <PushButton
           label={t('progress.finished')}
           icon="checkmark-circle-outline"

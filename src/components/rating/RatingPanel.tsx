@@ -42,7 +42,7 @@ export function RatingPanel({ rating, previousRating, onChange }: RatingPanelPro
       <View style={styles.footer}>
         {previousRating !== null && (
           <AppText color="mutedText" isCentered style={styles.previousRating}>
-            {t('reads.finish.previousRating', { stars: toStars(previousRating) })}
+            {t('reads.finish.previousRating', { count: toStars(previousRating) })}
           </AppText>
         )}
         {rating !== null && (

@@ -20,7 +20,7 @@ function describeDeletion(history: ReadHistory, read: ReadSummary): string {
     : t('reads.read.deleteMessage');
   const { shelf } = getShelfChangeWithout(history, read);
   return shelf
-    ? `${message} ${t('reads.read.deleteMovesBook', { shelf: t(`common.shelves.${shelf}`) })}`
+    ? `${message} ${t('reads.read.deleteMovesBook', { shelf: t(`common.shelvesInSentence.${shelf}`) })}`
     : message;
 }
 

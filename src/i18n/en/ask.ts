@@ -1,7 +1,7 @@
 export const ask = {
   title: 'Ask my notes',
   cloudAi: 'Cloud AI',
-  cloudAiHint: 'Asks before any note is sent',
+  cloudAiHint: 'Asks you before any note is sent',
   introTitle: 'What would you like to recall?',
   introBook: 'Answers come from your own notes, quotes and voice notes on this book.',
   introLibrary: 'Answers come from your own notes, quotes and voice notes, across all your books.',
@@ -68,9 +68,9 @@ export const ask = {
 export const askErrors = {
   cloudAiOff:
     'This phone can’t answer by itself, and nothing was sent. With cloud AI on, you see and approve the notes for each question first.',
-  cloudAiUnavailable: 'Cloud AI isn’t available right now. None of your answers was used.',
+  cloudAiUnavailable: 'Cloud AI isn’t available right now. This didn’t use up an answer.',
   noRelevantNotes:
-    'None of your notes mentions that, so nothing was sent. Try the words you would have used at the time.',
+    'None of your notes mentions that, so nothing was sent. Try a word that you wrote or quoted.',
   noTextNotes:
     'There’s no text to answer from yet. Write a note, save a quote or transcribe a voice note.',
   questionTooLong: 'Keep your question to {{maxLength, number}} characters.',

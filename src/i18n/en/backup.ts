@@ -58,7 +58,6 @@ export const backup = {
     chooseFile: 'Choose a backup file',
     checking: 'Checking the backup',
     previewTitle: 'Ready to restore',
-    previewMessage: 'Backed up: {{instant}}',
     backupColumn: 'Backup',
     phoneColumn: 'This phone',
     comparisonRow:
@@ -111,7 +110,7 @@ export const backupErrors = {
   backupEdited:
     'This backup was edited or damaged after it was saved. Use the original file or another backup.',
   backupInvalid:
-    'Line {{lineNumber, number}} of this backup holds something Hushleaf can’t restore. Use another backup.',
+    'Part of this backup can’t be read (line {{lineNumber, number}}). Use another backup.',
   backupInconsistent:
     'Some records in this backup are repeated, or belong to a book that’s missing from it. Use another backup.',
   backupRecordTooLarge: 'One of your notes is too long to back up. Shorten it and try again.',
@@ -124,6 +123,7 @@ export const backupErrors = {
   cloudStorageSignedOut:
     'You’re not signed in to your cloud account. Sign in from your phone’s settings.',
   cloudStorageConsentRequired: 'Hushleaf needs your permission to keep backups in Google Drive.',
-  cloudStorageUnreachable: 'Your cloud couldn’t be reached. Check your connection and try again.',
+  cloudStorageUnreachable:
+    'Your cloud storage couldn’t be reached. Check your connection and try again.',
   cloudStorageFull: 'Your cloud storage is full. Free up some space there and try again.',
 };

@@ -1,7 +1,7 @@
 export const imports = {
   title: 'Import',
   heroTitle: 'Bring your library with you',
-  heroMessage: 'You see a preview before anything is added.',
+  heroMessage: 'You’ll see a preview before anything is added.',
   source: 'Import from',
   chooseFile: 'Choose file',
   chooseAnotherFile: 'Choose another file',
@@ -68,14 +68,14 @@ export const imports = {
   importBooks_other: 'Import {{count, number}} books',
   importClippings_one: 'Import {{count, number}} clipping',
   importClippings_other: 'Import {{count, number}} clippings',
-  goToLibrary: 'Go to library',
+  goToLibrary: 'Go to my library',
   importAnother: 'Import another',
 
   lookUpCovers: 'Find covers and page counts',
   lookUpCoversDescription: 'Sends only ISBNs to Hushleaf’s server.',
   findingCovers: 'Finding covers',
-  coversLeft_one: '{{count, number}} book to go. You can carry on meanwhile.',
-  coversLeft_other: '{{count, number}} books to go. You can carry on meanwhile.',
+  coversLeft_one: '{{count, number}} book to go. No need to wait.',
+  coversLeft_other: '{{count, number}} books to go. No need to wait.',
   coversOffline: 'Covers will fill in when you’re back online.',
 
   rowGroups: 'Rows in the file',
@@ -109,7 +109,6 @@ export const imports = {
   row: 'Row {{row}}',
   readCount_one: 'Read once',
   readCount_other: 'Read {{count, number}} times',
-  didNotFinish: 'Did not finish',
   mergedReason: 'Same book as row {{row}}, so their reads are combined',
   duplicateReason: 'Already in your library',
   duplicateReasonWithTitle: 'Already in your library as “{{title}}”',
@@ -130,17 +129,12 @@ export const imports = {
     '{{count, number}} title isn’t in your library. Tap it to choose where it goes.',
   unmatchedHint_other:
     '{{count, number}} titles aren’t in your library. Tap one to choose where it goes.',
-  quoteCount_one: '{{count, number}} quote',
-  quoteCount_other: '{{count, number}} quotes',
-  noteCount_one: '{{count, number}} note',
-  noteCount_other: '{{count, number}} notes',
   nothingNew: 'Nothing new',
   inLibrary: 'In your library',
   newOnShelf: 'New book · {{shelf}}',
   attachedTo: 'Attached to {{title}}',
   titleSkipped: 'Skipped',
   choiceSubtitle: 'Where should its quotes and notes go?',
-  addToShelf: 'Add to “{{shelf}}”',
   attachToBook: 'Attach to a book in my library',
   skipTitle: 'Skip this book',
   attachTitle: 'Attach to a book',
@@ -161,7 +155,7 @@ export const imports = {
 
 export const importsErrors = {
   importTooLarge:
-    'This file is larger than {{limit}} MB, far more than a library export. Check that you chose the right file.',
+    'This file is larger than {{limit, number}} MB, far more than a library export. Check that you chose the right file.',
   notUtf8:
     'This file isn’t UTF-8 text. If you opened it in a spreadsheet, save it as “CSV UTF-8” and try again.',
   noHeader:

@@ -2,14 +2,14 @@ import { ask, askErrors } from './ask';
 import { backup, backupErrors } from './backup';
 import { common, commonErrors } from './common';
 import { imports, importsErrors } from './imports';
-import { library, libraryErrors } from './library';
+import { library } from './library';
 import { notes, notesErrors } from './notes';
 import { pro, proErrors } from './pro';
 import { progress, progressErrors } from './progress';
 import { quoteScan, quoteScanErrors } from './quoteScan';
 import { reads, readsErrors } from './reads';
 import { sessions, sessionsErrors } from './sessions';
-import { settings, settingsErrors } from './settings';
+import { settings } from './settings';
 import { stats, statsErrors } from './stats';
 
 /** The message of each `AppError` code. */
@@ -18,14 +18,12 @@ export const errorMessages = {
   ...backupErrors,
   ...commonErrors,
   ...importsErrors,
-  ...libraryErrors,
   ...notesErrors,
   ...proErrors,
   ...progressErrors,
   ...quoteScanErrors,
   ...readsErrors,
   ...sessionsErrors,
-  ...settingsErrors,
   ...statsErrors,
 };
 

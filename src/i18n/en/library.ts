@@ -43,7 +43,6 @@ export const library = {
     showBooks_zero: 'No books match',
     showBooks_one: 'Show {{count, number}} book',
     showBooks_other: 'Show {{count, number}} books',
-    readCount: '{{count, number}} reads',
     noBooks: {
       shelf: { title: 'No books here yet', message: 'Books you add will appear here.' },
       text: { title: 'No books match', message: 'Try fewer words, or check the spelling.' },
@@ -80,6 +79,7 @@ export const library = {
   },
   form: {
     title: 'Title',
+    titleHint: 'Only the title is required.',
     author: 'Author',
     numberedAuthor: 'Author {{position, number}}',
     addAuthor: 'Add another author',
@@ -97,5 +97,3 @@ export const library = {
     yearInvalid: 'Enter a year, such as 1871.',
   },
 };
-
-export const libraryErrors = {};

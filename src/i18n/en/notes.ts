@@ -21,7 +21,7 @@ export const notes = {
   add: 'Add a note',
   addTitle: 'Add to your notes',
   write: 'Write a note',
-  writeHint: 'Saved as you type',
+  writeHint: 'Saves as you type',
   typeQuote: 'Type a quote',
   typeQuoteHint: 'A line worth keeping, with its page',
   scanQuote: 'Scan a quote',
@@ -83,5 +83,6 @@ export const notesErrors = {
   speechUnsupported:
     'This phone can’t transcribe your language by itself, and Hushleaf never sends recordings away to be transcribed.',
   speechDenied: 'Allow speech recognition in your phone’s settings to get a transcript.',
-  transcriptionFailed: 'The transcript didn’t work this time. Your recording is safe.',
+  transcriptionFailed:
+    'This couldn’t be transcribed. Your recording is safe, so you can try again.',
 };

@@ -21,6 +21,7 @@ export const progress = {
   ofLength: '/ {{length, number}}',
   decrease: 'Less',
   increase: 'More',
+  nothingGained: 'How far did you get?',
   gained: '+{{amount}}',
   remaining: '{{amount}} left',
   rangeErrors: {
@@ -31,12 +32,12 @@ export const progress = {
   correctPageCount: 'Correct the page count',
   correctAudioLength: 'Correct the length',
   lengthHint: 'Editions differ. Enter the length of the one you’re reading.',
-  minutesRead_zero: 'Under a minute read',
-  minutesRead_one: '{{count, number}} minute read',
-  minutesRead_other: '{{count, number}} minutes read',
-  minutesListened_zero: 'Under a minute listened',
-  minutesListened_one: '{{count, number}} minute listened',
-  minutesListened_other: '{{count, number}} minutes listened',
+  minutesRead_zero: 'You read for under a minute',
+  minutesRead_one: 'You read for {{count, number}} minute',
+  minutesRead_other: 'You read for {{count, number}} minutes',
+  minutesListened_zero: 'You listened for under a minute',
+  minutesListened_one: 'You listened for {{count, number}} minute',
+  minutesListened_other: 'You listened for {{count, number}} minutes',
   appsUnlocked: 'Your apps are unlocked',
   save: 'Save progress',
   saved: 'Progress saved',
@@ -45,7 +46,7 @@ export const progress = {
   date: 'Read on',
   attachesToSession: 'This completes your {{time}} session from that day.',
   isStartPosition: 'I was already here',
-  startPositionHint: 'Sets where you started, without counting toward any day',
+  startPositionHint: 'Sets where you started, without counting towards any day',
   startPosition: 'Starting position',
   beginning: 'The beginning',
   logHeading: 'Sessions and progress',
@@ -60,10 +61,10 @@ export const progress = {
   minutesReadField: 'Minutes read',
   minutesListenedField: 'Minutes listened',
   deleteSessionTitle: 'Delete this session?',
-  deleteSessionMessage:
-    'Its time and the position you logged with it leave your history and stats.',
+  deleteSessionMessage: 'Its time and progress will be removed from your history and stats.',
   deleteEntryTitle: 'Delete this entry?',
-  deleteEntryMessage: 'It leaves your history and stats. Later entries keep their positions.',
+  deleteEntryMessage:
+    'It will be removed from your history and stats. Later entries keep their positions.',
 };
 
 export const progressErrors = {
@@ -71,5 +72,5 @@ export const progressErrors = {
   positionUnchanged: 'That’s where you already were. Enter how far you’ve got.',
   timeReadOutOfRange: 'Enter a time from {{min, number}} to {{max, number}} minutes.',
   logItemNotFound: 'This session or entry has been deleted.',
-  logDateTooLate: 'Pick a day that isn’t in the future or after this read ended.',
+  logDateTooLate: 'Choose a day that isn’t in the future or after this read ended.',
 };

@@ -22,7 +22,8 @@ export const sessions = {
     change: 'Change',
     unlockHint: 'Your apps unlock by themselves at {{time}}, even if Hushleaf is closed.',
     deniedTitle: 'Screen time access is off',
-    deniedMessage: 'You can still read with the timer. To block apps, allow access in settings.',
+    deniedMessage:
+      'You can still read with the timer. To block apps, allow access in your phone’s settings.',
     notReadingTitle: 'Not on your Reading shelf',
     openBook: 'Open book',
     activeTitle: 'One session at a time',
@@ -66,7 +67,7 @@ export const sessions = {
     notAuthorized: 'Screen time access is off. Your reading time still counts.',
     invalidSelection: 'Choose the apps to block again. Your reading time still counts.',
     registrationFailed:
-      'Your phone couldn’t schedule the unlock, so Hushleaf left them open. Your reading time still counts.',
+      'Your phone couldn’t schedule the unlock, so Hushleaf didn’t block them. Your reading time still counts.',
     authorized: 'Screen time access is on now, so you can block them for the rest of this session.',
     blockNow: 'Block apps now',
   },

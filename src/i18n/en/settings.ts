@@ -35,7 +35,6 @@ export const settings = {
       title: 'Read without the noise',
       message: 'Set a timer and block the apps that distract you. They unlock when time is up.',
       timeLeft: 'left to read',
-      blocked: '3 apps blocked',
     },
     rereads: {
       title: 'Every read, remembered',
@@ -87,7 +86,7 @@ export const settings = {
     },
     blocking: {
       title: 'App blocking',
-      text: 'Screen-time access is used only for the apps you pick, and only during sessions you start. Your choice of apps never leaves this phone.',
+      text: 'Screen time access is used only for the apps you choose, and only during sessions you start. Your choice of apps never leaves this phone.',
     },
     search: {
       title: 'Searches and covers',
@@ -123,5 +122,3 @@ export const settings = {
       'Goodreads, The StoryGraph and Kindle are trademarks of their owners, who are not connected with Hushleaf.',
   },
 };
-
-export const settingsErrors = {};

@@ -64,9 +64,9 @@ export const stats = {
     year: '{{metric}} by year',
   },
   emptyCharts: {
-    pageCount: 'Pages you log will show here',
-    readMs: 'Time you spend reading will show here',
-    finishedCount: 'Books you finish will show here',
+    pageCount: 'Pages you log will appear here',
+    readMs: 'Time you spend reading will appear here',
+    finishedCount: 'Books you finish will appear here',
   },
   calendar: {
     title: 'Reading days',
@@ -83,7 +83,7 @@ export const stats = {
   ratings: {
     title: 'Ratings',
     chart: 'Books by rating',
-    empty: 'Books you finish and rate will show here',
+    empty: 'Books you finish and rate will appear here',
   },
   tags: {
     title: 'By tag',
@@ -99,7 +99,7 @@ export const stats = {
     emptyTitle: 'No finished books here',
     emptyMessage: 'A book joins this list each time you finish it.',
     emptyYearMessage:
-      'Books with a finish date in {{year}} show here. Books you read earlier have no date, so they don’t.',
+      'Books with a finish date in {{year}} appear here. Books you read earlier have no date, so they don’t.',
   },
   trends: {
     title: 'Trends',
@@ -111,7 +111,6 @@ export const stats = {
     current: { week: 'This week', month: 'This month', year: 'This year' },
     previousPeriod: 'Previous period',
     nextPeriod: 'Next period',
-    dateRange: '{{start}} – {{end}}',
     comparedToDate: {
       week: '{{value}} by this point last week',
       month: '{{value}} by this point last month',

@@ -67,7 +67,7 @@ const FRESH_INSTALL_ROUTES = {
     await auditAfter(/^Middlemarch George Eliot .*Add$/);
   },
   ScanBarcode: null,
-  ManualEntry: ({ auditAfter }) => auditAfter('Add to To read'),
+  ManualEntry: ({ auditAfter }) => auditAfter('Add to “To read”'),
   async Import({ app, auditView }) {
     await pickImportFile(app, 'books.csv', readFixture('import/goodreads-basic.csv'));
     await app.getByRole('button', 'Import 8 books').waitFor();

@@ -49,7 +49,7 @@ export async function expectAppState(app, appName, state) {
 export const getTimer = (app) => app.screen.getByRole('timer');
 
 export const getLogSheet = (app) =>
-  app.screen.getByRole('dialog', { name: /minutes? (read|listened)$/ });
+  app.screen.getByRole('dialog', { name: /^You (read|listened) for/ });
 
 /** Saves `page` in the log sheet of a session that has ended. */
 export async function logPage(app, page) {
