@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { BackgroundTasks } from '@/components/app/BackgroundTasks';
 import { SessionFrame } from '@/components/sessions/SessionFrame';
 import { SheetHost } from '@/components/ui/SheetHost';
+import { ToastArea } from '@/components/ui/ToastHost';
 import { useAppTheme } from '@/contexts/theme';
 import { LinkHandler } from './LinkHandler';
 import { linking } from './linking';
@@ -30,7 +31,9 @@ export function AppNavigation() {
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <SheetHost>
         <SessionFrame>
-          <RootNavigator />
+          <ToastArea>
+            <RootNavigator />
+          </ToastArea>
         </SessionFrame>
         <BackgroundTasks />
         <LinkHandler />

@@ -1,4 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { colord } from 'colord';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, type RefObject, use, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
@@ -104,6 +106,13 @@ export function Screen({
             isFooterFloating && styles.floatingFooter,
           ]}
         >
+          {isFooterFloating && (
+            <LinearGradient
+              colors={[colord(colors.background).alpha(0).toHex(), colors.background]}
+              locations={[0, 0.6]}
+              style={styles.footerGradient}
+            />
+          )}
           {footer}
         </View>
       ) : null}
@@ -115,5 +124,13 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 4 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8 },
+  footerGradient: {
+    position: 'absolute',
+    top: -GUTTER,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'none',
+  },
   floatingFooter: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
 });
