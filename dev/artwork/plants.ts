@@ -1,4 +1,4 @@
-import { getCyclicItem } from './random';
+import { getCyclicItem } from '../random';
 import { drawCircle, drawSeries, fillPath, strokePath, transformShape } from './svg';
 
 /** Draws a leaf that points up from the origin, 100 units long, with one colour for each half. */

@@ -11,6 +11,8 @@ export interface MediaService {
   saveBytes(bytes: Uint8Array, extension: string): Promise<string>;
   /** Call after the transaction that removed the last reference has committed. Never rejects. */
   deleteFiles(paths: (string | null)[]): Promise<void>;
+  /** Runs `task`, and deletes the file at `path` if it rejects. */
+  deleteFileOnFailure<Result>(path: string, task: () => Promise<Result>): Promise<Result>;
   /** Deletes the output of the recorder, the camera, the photo editor or a picker. Never rejects. */
   deleteTemporaryFile(uri: string): Promise<void>;
   /** Call at launch, when no screen holds a temporary file. Never rejects. */
@@ -26,6 +28,10 @@ export function createMediaService({
   const createPath = (extension: string) => `${MEDIA_DIRECTORY}/${createId()}.${extension}`;
   const deleteTemporaryFile = (uri: string) =>
     temporaryFiles.deleteFile(uri).catch(() => undefined);
+
+  async function deleteFiles(paths: (string | null)[]): Promise<void> {
+    await Promise.allSettled(paths.map((path) => path && files.deleteFile(path)));
+  }
 
   async function saveFile(uri: string, extension: string): Promise<string> {
     const path = createPath(extension);
@@ -45,8 +51,14 @@ export function createMediaService({
       await files.writeBytes(path, bytes);
       return path;
     },
-    async deleteFiles(paths) {
-      await Promise.allSettled(paths.map((path) => path && files.deleteFile(path)));
+    deleteFiles,
+    async deleteFileOnFailure(path, task) {
+      try {
+        return await task();
+      } catch (error) {
+        await deleteFiles([path]);
+        throw error;
+      }
     },
     deleteTemporaryFile,
     deleteAllTemporaryFiles: () => temporaryFiles.deleteAllFiles().catch(() => undefined),

@@ -14,10 +14,7 @@ function buildLibrary(bookCount, idPrefix = '') {
   return builder;
 }
 
-const selectPanelOption = (app, name, value) =>
-  app.panel.getByRole('combobox', { name }).selectOption(value);
 const getBackupSwitch = (app) => app.getByRole('switch', /^Back up to/);
-const countBooks = async (app) => (await app.runSql('select count(*) from books'))[0][0];
 
 /** Stores `records` only after the backup at launch has found the library empty. */
 async function launchWithoutBackup(app, records) {
@@ -41,14 +38,14 @@ test('acceptance check 10: an exported library returns after its data is deleted
   await app.pressButton('Delete all data');
   await app.pressButton('Delete everything');
   await expect(app.getByText('All data deleted')).toBeVisible();
-  expect(await countBooks(app)).toBe(0);
+  expect(await app.countRows('books')).toBe(0);
 
   await app.pressButton('Restore from a file');
   await chooseBackupFile(app, backup.subarray(0, 900));
   await expect(app.getByText(/This backup is incomplete/)).toBeVisible();
   await chooseBackupFile(app, backup);
   await expect(app.getByRole('group', 'Books: 10 in the backup, 0 on this phone')).toBeVisible();
-  expect(await countBooks(app)).toBe(0);
+  expect(await app.countRows('books')).toBe(0);
   await app.pressButton('Restore this backup');
   await expect(app.getByText('10 books are on your shelves.')).toBeVisible();
   await app.pressButton('Go to my library');
@@ -62,13 +59,13 @@ test('acceptance check 10: an exported library returns after its data is deleted
     await chooseBackupFile(app, backup);
     await app.pressButton('Replace my library');
     await app.pressButton('Go to my library');
-    expect(await countBooks(app)).toBe(10);
+    expect(await app.countRows('books')).toBe(10);
     await app.reloadApp();
     await app.openLink('/settings');
     await app.pressButton(/^Undo last restore/);
     await app.pressButton('Undo restore');
     await expect(app.getByText('Restore undone')).toBeVisible();
-    expect(await countBooks(app)).toBe(12);
+    expect(await app.countRows('books')).toBe(12);
   });
 });
 
@@ -103,22 +100,22 @@ test('a library moves to a new phone through the cloud, with a photo and a voice
     ['unreachable', 'iCloud couldn’t be reached'],
     ['full', 'iCloud is full'],
   ]) {
-    await selectPanelOption(app, 'Cloud account', mode);
+    await app.selectPanelOption('Cloud account', mode);
     await backgroundApp(app);
     await expect(getBackupSwitch(app)).toContainText(status);
   }
-  await selectPanelOption(app, 'Cloud account', 'available');
+  await app.selectPanelOption('Cloud account', 'available');
   await app.reloadApp();
   await expect(getBackupSwitch(app)).toContainText('Last backup: Today at');
 
-  await selectPanelOption(app, 'Cloud account', 'indexing');
+  await app.selectPanelOption('Cloud account', 'indexing');
   await app.pressReloadingButton('Switch to a new phone');
   await answerAnalyticsConsent(app);
   await expect(app.getByText('None found')).toBeVisible();
   expect(
     await app.page.evaluate(() => globalThis.hushleaf.device.files.listFiles('media')),
   ).toEqual([]);
-  await selectPanelOption(app, 'Cloud account', 'available');
+  await app.selectPanelOption('Cloud account', 'available');
   await app.pressButton(/Check again/);
   await app.pressButton('Restore my library');
   await app.pressButton(/3 books · 2 media files/);
@@ -138,10 +135,10 @@ test('a library moves to a new phone through the cloud, with a photo and a voice
   expect(restoredMedia).toBe(JSON.stringify(media));
 
   await test.step('a backup that onboarding missed is offered at the next launch', async () => {
-    await selectPanelOption(app, 'Cloud account', 'indexing');
+    await app.selectPanelOption('Cloud account', 'indexing');
     await app.pressReloadingButton('Switch to a new phone');
     await completeOnboarding(app);
-    await selectPanelOption(app, 'Cloud account', 'available');
+    await app.selectPanelOption('Cloud account', 'available');
     await app.reloadApp();
     await expect(app.getByRole('dialog', 'Restore your library?')).toContainText('3 books');
   });
@@ -156,7 +153,7 @@ test('a Google Drive backup is offered once the reader connects after onboarding
   app,
 }) => {
   await launchWithoutBackup(app, buildLibrary(2).records);
-  await selectPanelOption(app, 'Cloud provider', 'googleDrive');
+  await app.selectPanelOption('Cloud provider', 'googleDrive');
   await app.pressButton('Back up now');
   await expect(getBackupSwitch(app)).toContainText('Last backup');
 
@@ -238,5 +235,5 @@ test('a database that does not open can be retried, or replaced from a backup', 
   await app.pressButton('Go to my library');
   await expect(app.getByRole('button', /Volume 2/)).toBeVisible();
   await app.reloadApp();
-  expect(await countBooks(app)).toBe(2);
+  expect(await app.countRows('books')).toBe(2);
 });

@@ -5,12 +5,11 @@ import {
   createGoodreadsCsv,
   generateGoodreadsCsv,
   pickImportFile,
+  readImportFixture,
 } from '../support/importFiles';
 import { expect, test } from './support/fixtures';
 
-const readFixture = (name) => readFileSync(`test/fixtures/import/${name}`);
-const pickFixture = (app, name) => pickImportFile(app, name, readFixture(name));
-const countRows = async (app, source) => (await app.runSql(`select count(*) from ${source}`))[0][0];
+const pickFixture = (app, name) => pickImportFile(app, name, readImportFixture(name));
 
 test('acceptance check 11: four highlights attach to an existing book', async ({ app }) => {
   const library = createLibraryBuilder();
@@ -20,18 +19,18 @@ test('acceptance check 11: four highlights attach to an existing book', async ({
   const extraEntry = createClippingsText([
     { title: 'Kindle User Guide (Amazon)', text: 'Tap the screen.' },
   ]);
-  const content = `${readFixture('clippings-english.txt')}\n${extraEntry}`;
+  const content = `${readImportFixture('clippings-english.txt')}\n${extraEntry}`;
   await pickImportFile(app, 'My Clippings.txt', content);
   await expect(app.getByText('4 quotes · 1 note · Jane Austen')).toBeVisible();
 
-  async function chooseForTitle(title, choice) {
+  async function chooseTitleAction(title, choice) {
     await expect(app.screen.getByRole('dialog')).toHaveCount(0);
     await app.pressButton(title);
     await app.getByRole('radio', choice).click();
   }
-  await chooseForTitle(/Kindle User Guide/, 'Skip this book');
-  await chooseForTitle(/Moby-Dick/, 'Add to Finished');
-  await chooseForTitle(/garden-handbook/, 'Attach to a book in my library');
+  await chooseTitleAction(/Kindle User Guide/, 'Skip this book');
+  await chooseTitleAction(/Moby-Dick/, 'Add to Finished');
+  await chooseTitleAction(/garden-handbook/, 'Attach to a book in my library');
   await app.getByRole('searchbox', 'Search your library').fill('garden');
   await app
     .getByRole('dialog', 'Attach to a book')
@@ -63,14 +62,14 @@ test('a CSV file imports offline, gains covers on reconnection, adds nothing twi
   await pickFixture(app, 'goodreads-spreadsheet.csv');
   await app.pressButton(/^1 row is worth checking/);
   await expect(app.getByText('Row 5 · A date can’t be read')).toBeInViewport();
-  expect(await countRows(app, 'books')).toBe(0);
+  expect(await app.countRows('books')).toBe(0);
   await app.pressButton('Import 8 books');
   await expect(app.getByText('8 books added')).toBeVisible();
   await expect(app.getByText('Covers will fill in when you’re back online.')).toBeVisible();
-  expect(await countRows(app, 'reads')).toBe(9);
+  expect(await app.countRows('reads')).toBe(9);
 
   await app.setNetwork('wifi');
-  await expect.poll(() => countRows(app, 'books where is_lookup_pending')).toBe(0);
+  await expect.poll(() => app.countRows('books where is_lookup_pending')).toBe(0);
   expect(await app.runSql('select title from books where cover_path is not null')).toContainEqual([
     'Emma',
   ]);
@@ -80,13 +79,10 @@ test('a CSV file imports offline, gains covers on reconnection, adds nothing twi
   await expect(app.getByText('Nothing new to add')).toBeVisible();
   await expect(app.getByRole('radio', '8 Duplicates')).toBeChecked();
   await expect(app.getByText('Row 4 · Already in your library')).toBeVisible();
-  expect(await countRows(app, 'books')).toBe(8);
+  expect(await app.countRows('books')).toBe(8);
 
   await app.openLink('/settings');
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.pressButton(/^Export a spreadsheet/),
-  ]);
+  const download = await app.downloadFile(/^Export a spreadsheet/);
   expect(readFileSync(await download.path(), 'utf8')).toContain('Jane Eyre,Charlotte Brontë');
 });
 
@@ -100,7 +96,7 @@ test('a malformed file names its fault, ambiguous dates ask, and a declined look
   await expect(app.getByText(/quotation mark in row 3/)).toBeVisible();
   await pickFixture(app, 'error-not-utf8.csv');
   await expect(app.getByText(/save it as “CSV UTF-8”/)).toBeVisible();
-  expect(await countRows(app, 'books')).toBe(0);
+  expect(await app.countRows('books')).toBe(0);
 
   await pickImportFile(
     app,
@@ -139,10 +135,10 @@ test('cancelling or killing the app during an import writes nothing', async ({ a
   await pressDuringImport('Cancel');
   await app.pressButton(/^Import .* books$/);
   await expect(app.getByText('Cancelled. Nothing was changed.')).toBeVisible();
-  expect(await countRows(app, 'books')).toBe(0);
+  expect(await app.countRows('books')).toBe(0);
 
   await pressDuringImport('Kill Hushleaf');
   await Promise.all([app.page.waitForEvent('load'), app.pressButton(/^Import .* books$/)]);
   await app.reopenApp();
-  expect(await countRows(app, 'books')).toBe(0);
+  expect(await app.countRows('books')).toBe(0);
 });

@@ -121,11 +121,13 @@ test('a background is tried for free, hidden on expiry and back on renewal', asy
   await expect(backgroundImage).toBeVisible();
 
   await app.openLink('/settings/background');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.getByRole('radio', 'Your photo').click();
   const create = { width: 3_000, height: 1_000, channels: 3, background: 'white' };
   const buffer = await sharp({ create }).jpeg().toBuffer();
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await app.chooseFile(app.getByRole('radio', 'Your photo'), {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
   await expect(app.getByRole('img', 'Preview: Your photo')).toBeVisible();
   await app.pressButton('Use this background');
   await expect(app.getByRole('heading', 'Library')).toBeVisible();

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { HOUR_MS } from '@/domain/localDate';
 import { createLibraryBuilder } from '../../dev/sample/libraryBuilder';
 import { expect, test } from './support/fixtures';
 import { subscribeFromPaywall } from './support/proSteps';
@@ -37,11 +38,11 @@ async function markQuotes(app, phrases) {
 }
 
 async function choosePhoto(app, buffer) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.pressButton('Choose a photo'),
-  ]);
-  await chooser.setFiles({ name: 'wall.png', mimeType: 'image/png', buffer });
+  await app.chooseFile(app.getByRole('button', 'Choose a photo'), {
+    name: 'wall.png',
+    mimeType: 'image/png',
+    buffer,
+  });
 }
 
 test('highlights, circles, taps and undoes, then saves corrected quotes', async ({ app }) => {
@@ -132,7 +133,7 @@ test('offers a choice when more are marked than remain, and resets at midnight',
   await expect(app.getByText('No free scanned quotes left today')).toBeVisible();
   expect(await listQuotes(app)).toEqual(PHRASES.slice(1).map((text) => [text, 838]));
 
-  await app.advanceTime(12 * 3_600_000);
+  await app.advanceTime(12 * HOUR_MS);
   await expect(app.getByText('2 free scanned quotes left today')).toBeVisible();
   await app.pressButton('Save quote');
   await expect.poll(() => listQuotes(app)).toHaveLength(3);
@@ -200,7 +201,7 @@ test('a denied camera, a photo without text and a failure each have a way forwar
   await expect(app.getByText('No text found')).toBeVisible();
 
   await setPermissions({ camera: true });
-  await app.panel.getByRole('combobox', { name: 'Text recognition' }).selectOption('failure');
+  await app.selectPanelOption('Text recognition', 'failure');
   await app.pressButton('Retake');
   await app.pressButton('Take photo');
   await app.pressButton('Read the page');

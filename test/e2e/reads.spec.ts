@@ -256,12 +256,8 @@ test('a book is tagged and edited, and deleted once its session has ended', asyn
   await app.pressButton('Edit book');
   await app.getByRole('textbox', 'Title').fill('Villette');
   await app.pressButton('Change cover');
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.pressButton('Choose an image'),
-  ]);
   const image = sharp({ create: { width: 60, height: 90, channels: 3, background: '#264f7c' } });
-  await chooser.setFiles({
+  await app.chooseFile(app.getByRole('button', 'Choose an image'), {
     name: 'cover.png',
     mimeType: 'image/png',
     buffer: await image.png().toBuffer(),

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@/domain/localDate';
 import { createLibraryBuilder } from '../../dev/sample/libraryBuilder';
 import { expect, test } from './support/fixtures';
 import { installRenderRecorder, recordTimerTicks } from './support/renderRecorder';
@@ -12,8 +13,6 @@ import {
   selectOneMinute,
   startSession,
 } from './support/sessionSteps';
-
-const MINUTE_MS = 60_000;
 
 function launchAtSetup(app) {
   const builder = createLibraryBuilder();

@@ -205,10 +205,7 @@ test('both share images are 1080 pixels wide and show the spines of that year’
     await expect(
       app.getByRole('img', `${label} image. My 2026 in books: 2 books · 580 pages`),
     ).toBeVisible();
-    const [download] = await Promise.all([
-      app.page.waitForEvent('download'),
-      app.pressButton('Share image'),
-    ]);
+    const download = await app.downloadFile('Share image');
     expect(download.suggestedFilename()).toBe(`hushleaf-2026-${layout}.png`);
 
     const image = sharp(await download.path());

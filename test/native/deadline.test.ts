@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { MINUTE_MS } from '@/domain/localDate';
 import { scenarios } from '../fixtures/deadline-vectors.json';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { compileKotlin, compileSwift } from './support/compilers';
-import { createTemporaryDirectory } from './support/project';
 
-const MINUTE_MS = 60_000;
 const temporaryDirectory = createTemporaryDirectory();
 const runners = {};
 

@@ -4,8 +4,8 @@ import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 import plist from 'plist';
 import { beforeAll, describe, expect, test } from 'vitest';
 
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import {
-  createTemporaryDirectory,
   findCaptures,
   listDirectories,
   projectRoot,

@@ -1,12 +1,8 @@
 import path from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import {
-  createTemporaryDirectory,
-  listDirectories,
-  readText,
-  runPackageBinary,
-} from './support/project';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
+import { listDirectories, readText, runPackageBinary } from './support/project';
 
 const outputDirectory = createTemporaryDirectory();
 

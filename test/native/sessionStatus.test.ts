@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { compileSwift } from './support/compilers';
-import { createTemporaryDirectory } from './support/project';
 
 const DEADLINE_MS = Date.UTC(2027, 0, 8);
 const temporaryDirectory = createTemporaryDirectory();

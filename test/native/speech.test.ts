@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { compileKotlin, compileSwift } from './support/compilers';
-import { createTemporaryDirectory } from './support/project';
 
 const OUTPUT_SAMPLE_RATE = 16_000;
 const AMPLITUDE = 30_000;

@@ -2,8 +2,9 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { parseKotlin, parseSwift } from './support/compilers';
-import { createTemporaryDirectory, listDirectories, listFiles } from './support/project';
+import { listDirectories, listFiles } from './support/project';
 
 const temporaryDirectory = createTemporaryDirectory();
 

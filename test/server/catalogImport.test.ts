@@ -1,7 +1,6 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
@@ -10,10 +9,11 @@ import { importDumpFiles } from '@hushleaf/server/catalog/importDumpFiles';
 import { parseDumpRow } from '@hushleaf/server/catalog/parseDumpRow';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/server/databaseAdministration';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import { formatDumpRow } from './support/dumpRows';
 import { createTestDatabase } from './support/testServer';
 
-const directory = mkdtempSync(path.join(tmpdir(), 'hushleaf-import-'));
+const directory = createTemporaryDirectory();
 let fileCount = 0;
 let database;
 
@@ -102,7 +102,6 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  rmSync(directory, { recursive: true });
   await database.drop();
 });
 

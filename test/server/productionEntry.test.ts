@@ -1,13 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { connect } from 'node:net';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
 import { parseConfiguration } from '@hushleaf/server/configuration';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { createTemporaryDirectory } from '../support/temporaryDirectory';
 import {
   createCertificateChain,
   encodeSegment,
@@ -24,7 +24,7 @@ import {
 } from './support/testServer';
 
 const DATABASE_URL = 'postgresql://localhost/hushleaf';
-const workingDirectory = mkdtempSync(path.join(tmpdir(), 'hushleaf-server-'));
+const workingDirectory = createTemporaryDirectory();
 const pendingResponses = [];
 let database, modelEndpoint;
 
@@ -38,7 +38,6 @@ beforeAll(async () => {
   writeFileSync(path.join(workingDirectory, 'root.cer'), createCertificateChain().rootCertificate);
 });
 afterAll(async () => {
-  rmSync(workingDirectory, { recursive: true });
   modelEndpoint.close();
   await database.drop();
 });
@@ -76,20 +75,22 @@ async function startProductionServer() {
   child.stdout.on('data', (chunk) => (log += chunk));
   const [, url] = await waitUntil(() => /listening at ([^"]+)"/.exec(log));
   const headers = { ...createBearerHeaders(), 'content-type': 'application/json' };
-  const post = (route, body) =>
+  const postJson = (route, body) =>
     fetch(url + route, { method: 'POST', headers, body: JSON.stringify(body) });
-  return { child, url, headers, post, readLog: () => log, exit: once(child, 'exit') };
+  return { child, url, headers, postJson, readLog: () => log, exit: once(child, 'exit') };
 }
 
 test('refuses unsigned receipts, and on SIGTERM finishes its requests before exiting', async () => {
-  const { child, url, post, readLog, exit } = await startProductionServer();
+  const { child, url, postJson, readLog, exit } = await startProductionServer();
   // A connection that never sends a request must not delay the exit.
   await once(connect(Number(new URL(url).port), '127.0.0.1').resume(), 'connect');
   const receipt = `${encodeSegment({ alg: 'none' })}.${encodeSegment({ environment: 'Xcode', bundleId: 'app.hushleaf' })}.`;
-  expect((await post('/subscription/receipts', { store: 'appStore', receipt })).status).toBe(400);
-  expect((await post('/dev/store/1', { operation: 'query' })).status).toBe(404);
+  expect((await postJson('/subscription/receipts', { store: 'appStore', receipt })).status).toBe(
+    400,
+  );
+  expect((await postJson('/dev/store/1', { operation: 'query' })).status).toBe(404);
 
-  const request = post('/answers', SAMPLE_QUESTION);
+  const request = postJson('/answers', SAMPLE_QUESTION);
   const modelResponse = await waitUntil(() => pendingResponses.pop());
   child.kill('SIGTERM');
   await waitUntil(() => readLog().includes('Shutting down'));
@@ -99,9 +100,9 @@ test('refuses unsigned receipts, and on SIGTERM finishes its requests before exi
 });
 
 test("a killed server's reservations are released after a minute", async () => {
-  const { child, headers, post } = await startProductionServer();
+  const { child, headers, postJson } = await startProductionServer();
   const requests = Promise.allSettled(
-    Array.from({ length: 5 }, () => post('/answers', SAMPLE_QUESTION)),
+    Array.from({ length: 5 }, () => postJson('/answers', SAMPLE_QUESTION)),
   );
   await waitUntil(() => pendingResponses.length === 5);
   child.kill('SIGKILL');

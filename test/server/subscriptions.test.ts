@@ -93,7 +93,7 @@ describe.each(['appStore', 'googlePlay'])('%s', (storeName) => {
 });
 
 describe('App Store receipts', () => {
-  const signWith = (changes) => (payload) =>
+  const createSigner = (changes) => (payload) =>
     stores.appStore.signPayload({ ...payload, ...changes });
   const encodeUnsigned = (environment) => (payload) =>
     `${encodeSegment({ alg: 'none' })}.${encodeSegment({ ...payload, environment })}.`;
@@ -109,9 +109,9 @@ describe('App Store receipts', () => {
       'signed by another key',
       (payload) => stores.appStore.signPayload(payload, generatePemKeyPair().privateKey),
     ],
-    ['for another app', signWith({ bundleId: 'app.other' })],
-    ['for another product', signWith({ productId: 'app.hushleaf.other' })],
-    ['for a consumable', signWith({ type: 'Consumable' })],
+    ['for another app', createSigner({ bundleId: 'app.other' })],
+    ['for another product', createSigner({ productId: 'app.hushleaf.other' })],
+    ['for a consumable', createSigner({ type: 'Consumable' })],
   ])('refuses a receipt %s', async (_description, createReceipt) => {
     const client = await createClient();
     const receipt = createReceipt(stores.appStore.addSubscription().transaction);
@@ -122,7 +122,9 @@ describe('App Store receipts', () => {
   });
 
   test('a superseded transaction grants nothing', async () => {
-    const receipt = signWith({ isUpgraded: true })(stores.appStore.addSubscription().transaction);
+    const receipt = createSigner({ isUpgraded: true })(
+      stores.appStore.addSubscription().transaction,
+    );
     const response = await (await createClient()).submit({ store: 'appStore', receipt });
     expect(response.json()).toEqual(FREE_STATUS);
   });
@@ -130,7 +132,7 @@ describe('App Store receipts', () => {
   test('answers 503 for a purchase that the API does not list yet', async () => {
     const subscription = Object.assign(stores.appStore.addSubscription(), { status: 2 });
     for (const changes of [{ purchaseDate: clock.time + 1 }, { originalTransactionId: '1' }]) {
-      const receipt = signWith(changes)(subscription.transaction);
+      const receipt = createSigner(changes)(subscription.transaction);
       const response = await (await createClient()).submit({ store: 'appStore', receipt });
       expect(formatOutcome(response)).toBe('503 upstreamUnavailable');
     }

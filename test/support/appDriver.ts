@@ -7,6 +7,10 @@ export function createAppDriver(page, { appUrl, apiUrl }) {
   const panel = page.getByRole('complementary', { name: 'Simulator' });
   const getByRole = (role, name) => screen.getByRole(role, { name, exact: true });
   const pressPanelButton = (name) => panel.getByRole('button', { name, exact: true }).click();
+  const selectPanelOption = (name, value) =>
+    panel.getByRole('combobox', { name }).selectOption(value);
+  const runSql = (statement) =>
+    page.evaluate((text) => globalThis.hushleaf.runSql(text), statement);
   const waitForLaunch = () => screen.getByRole('button').first().waitFor();
   const seedLibrary = (records) =>
     page.evaluate(
@@ -32,7 +36,9 @@ export function createAppDriver(page, { appUrl, apiUrl }) {
     pressButton: (name) => getByRole('button', name).click(),
     pressPanelButton,
     pressReloadingButton,
+    runSql,
     seedLibrary,
+    selectPanelOption,
 
     /** Launches a fresh install, stores `records` and follows a link to `path`. */
     async launchApp({ records, path, isOnboardingDone = true, now = START_TIME } = {}) {
@@ -73,7 +79,23 @@ export function createAppDriver(page, { appUrl, apiUrl }) {
         (duration) => globalThis.hushleaf.device.clock.advanceTime(duration),
         durationMs,
       ),
-    setNetwork: (mode) => panel.getByRole('combobox', { name: 'Network' }).selectOption(mode),
-    runSql: (statement) => page.evaluate((text) => globalThis.hushleaf.runSql(text), statement),
+    setNetwork: (mode) => selectPanelOption('Network', mode),
+    /** `source` is a table name, optionally followed by a WHERE clause. */
+    countRows: async (source) => (await runSql(`select count(*) from ${source}`))[0][0],
+
+    /** Presses the button `name` and resolves to the download that it starts. */
+    async downloadFile(name) {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        getByRole('button', name).click(),
+      ]);
+      return download;
+    },
+
+    /** Clicks the locator `control` and passes `file` to the file chooser that it opens. */
+    async chooseFile(control, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);
+      await chooser.setFiles(file);
+    },
   };
 }

@@ -1,5 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import dayjs from 'dayjs';
 import Papa from 'papaparse';
+import { createRandom, pickItem } from '../../dev/random';
+import { createIsbn13 } from './isbn';
 
 const WORDS =
   `shadow river garden winter letters house night stone café glass orchard silence empire
@@ -15,6 +19,9 @@ const STATUSES = [
   'currently-reading',
   'did-not-finish',
 ];
+
+export const readImportFixture = (name) =>
+  readFileSync(join(__dirname, '../fixtures/import', name));
 
 function createCsv(defaults, rows) {
   const data = rows.map((row) => ({ ...defaults, ...row }));
@@ -40,25 +47,16 @@ export function createClippingsText(entries) {
 }
 
 function createGenerator(seed) {
-  let state = seed;
-  const getInteger = (limit) => (state = (state * 48_271) % 2_147_483_647) % limit;
+  const random = createRandom(seed);
+  const getInteger = (limit) => Math.floor(random(0, limit));
   const getWords = (count) =>
-    Array.from({ length: count }, () => WORDS[getInteger(WORDS.length)]).join(' ');
+    Array.from({ length: count }, () => pickItem(WORDS, random)).join(' ');
   return { getInteger, getWords };
-}
-
-export function createIsbn13(index) {
-  const digits = `978${String(index).padStart(9, '0')}`;
-  const sum = [...digits].reduce(
-    (total, digit, offset) => total + Number(digit) * (offset % 2 ? 3 : 1),
-    0,
-  );
-  return digits + ((10 - (sum % 10)) % 10);
 }
 
 /** Generates a deterministic 24-column Goodreads export of distinct books. */
 export function generateGoodreadsCsv(rowCount) {
-  const { getInteger, getWords } = createGenerator(1);
+  const { getInteger, getWords } = createGenerator('goodreads');
   const getDate = () => `${2010 + getInteger(15)}/0${1 + getInteger(9)}/${10 + getInteger(19)}`;
   return Papa.unparse(
     Array.from({ length: rowCount }, (_, index) => {
@@ -95,7 +93,7 @@ export function generateGoodreadsCsv(rowCount) {
 
 /** Generates about six highlights a day in one book. Neighbours share a location; every eighth was resized. */
 export function generateClippingsText(highlightCount) {
-  const { getInteger, getWords } = createGenerator(2);
+  const { getInteger, getWords } = createGenerator('clippings');
   let location = 0;
   let text = '';
   let epochMs = Date.UTC(2000, 0);
@@ -116,11 +114,11 @@ export function generateClippingsText(highlightCount) {
 
 /** Picks a file with `content` on the import screen of a browser `app`. */
 export async function pickImportFile(app, name, content) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.pressButton(/^Choose (another )?file$/),
-  ]);
-  await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  await app.chooseFile(app.getByRole('button', /^Choose (another )?file$/), {
+    name,
+    mimeType: 'text/plain',
+    buffer: Buffer.from(content),
+  });
 }
 
 /** Parses `content` with the import service of a Node `app`. */

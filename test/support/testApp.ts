@@ -1,4 +1,5 @@
 import { createDatabase } from '@/db/database';
+import { updateEntitlement } from '@/db/repositories/entitlementRepository';
 import { insertLibraryRecords } from '@/db/repositories/libraryRecordsRepository';
 import { initializeI18n } from '@/i18n/setup';
 import { launchServices } from '@/services/launchServices';
@@ -29,6 +30,7 @@ export async function createTestApp({
     database,
     services: await launchServices(device),
     seedLibrary: (records) => database.write((executor) => insertLibraryRecords(executor, records)),
+    setProAccess: (isPro) => database.write((executor) => updateEntitlement(executor, { isPro })),
     runSql: (statement, params = []) =>
       database.read(() => connection.queryRows(statement, params)),
   };

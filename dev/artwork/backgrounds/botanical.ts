@@ -1,7 +1,7 @@
 import type { Sharp } from 'sharp';
 
 import { drawFlower, drawLeaf, drawSprig } from '../plants';
-import { getCyclicItem } from '../random';
+import { getCyclicItem } from '../../random';
 import {
   drawCircle,
   drawGrid,

@@ -2,7 +2,7 @@ import { colord } from 'colord';
 import sharp, { type Sharp } from 'sharp';
 import { createNoise2D } from 'simplex-noise';
 
-import { createRandom, getCyclicItem } from '../random';
+import { createRandom, getCyclicItem } from '../../random';
 import { createSvg } from '../svg';
 
 export const WIDTH = 1080;

@@ -1,6 +1,6 @@
 import type { Sharp } from 'sharp';
 
-import { createRandom, getCyclicItem } from '../random';
+import { createRandom, getCyclicItem } from '../../random';
 import { drawCircle, drawSeries, strokePath, transformShape } from '../svg';
 import {
   CANVAS_PATH,

@@ -1,6 +1,6 @@
 import type { Sharp } from 'sharp';
 
-import { createRandom, type Random } from '../random';
+import { createRandom, type Random } from '../../random';
 import { drawCircle, drawSeries } from '../svg';
 import {
   CANVAS_PATH,

@@ -1,6 +1,6 @@
 import type { Sharp } from 'sharp';
 
-import { getCyclicItem } from '../random';
+import { getCyclicItem } from '../../random';
 import { createNoise, mixColors, parseColor, renderPixels, type Rgb } from './canvas';
 
 const INK_COLORS = [

@@ -1,6 +1,6 @@
 import type { Sharp } from 'sharp';
 
-import { createRandom, pickItem, type Random } from '../random';
+import { createRandom, pickItem, type Random } from '../../random';
 import { drawCircle, drawSeries, fillPath, transformShape } from '../svg';
 import {
   clampUnit,

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { hashText } from '../../artwork/random';
+import { hashToUint32 } from '../../random';
 
 export interface DevBook {
   title: string;
@@ -30,7 +30,7 @@ function parseRow(row: string): DevBook {
     otherTitles: otherTitles ? otherTitles.split(';') : [],
     paletteName: paletteName || null,
     layoutName: layoutName || null,
-    coverId: (hashText(`${title}\t${authors}`) % MAX_COVER_ID) + 1,
+    coverId: (hashToUint32(`${title}\t${authors}`) % MAX_COVER_ID) + 1,
   };
 }
 

@@ -158,7 +158,7 @@ export function createAppStoreVerifier(options: AppStoreOptions): ReceiptVerifie
 
       const reference = `${transaction.environment}:${transaction.originalTransactionId}`;
       const latest = await fetchLatestTransaction(reference);
-      // The app finishes a purchase on any answer, so one that the API does not list yet is retried.
+      // The app finishes a purchase on any response, so one that the API does not list yet is retried.
       if (!latest || (latest.transaction.purchaseDate ?? 0) < (transaction.purchaseDate ?? 0)) {
         throw new ApiError('upstreamUnavailable', 'The App Store does not list this purchase yet');
       }

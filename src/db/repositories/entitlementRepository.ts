@@ -3,9 +3,9 @@ import { defineSetting } from '@/domain/settings';
 import type { Executor } from '../database';
 import { readSetting, writeSetting } from './settingRepository';
 
-/** The server's last answer. */
+/** The server's last response. */
 export interface Entitlement extends SubscriptionStatus {
-  /** Whether the store holds a purchase for which the server has not answered yet. */
+  /** Whether the store holds a purchase for which the server has not responded yet. */
   hasUnconfirmedPurchase: boolean;
 }
 

@@ -13,7 +13,7 @@ export async function findActiveSession(executor: Executor): Promise<Session | n
 }
 
 /** Finds the ended session of an active read whose log sheet was neither saved nor dismissed. */
-export async function findPendingLogSession(executor: Executor): Promise<Session | null> {
+async function findPendingLogSession(executor: Executor): Promise<Session | null> {
   const session = await executor
     .select()
     .from(sessions)

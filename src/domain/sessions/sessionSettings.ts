@@ -1,6 +1,6 @@
 import { defineSetting } from '../settings';
 
-/** Why a session that was meant to block apps runs plain. */
+/** Why a session that was meant to block apps runs without a block. */
 export type BlockingFailure = 'notAuthorized' | 'invalidSelection' | 'registrationFailed';
 
 export const sessionSettings = {

@@ -12,16 +12,11 @@ export function createCoverService({
   media,
 }: Dependencies<'api' | 'coverPalette' | 'media'>) {
   /** Deletes the file at `coverPath` if it cannot be decoded. */
-  async function toStoredCover(coverPath: string): Promise<StoredCover> {
-    try {
-      return {
-        coverPath,
-        spineColor: pickSpineColor(await coverPalette.getSwatches(media.getUri(coverPath))),
-      };
-    } catch (error) {
-      await media.deleteFiles([coverPath]);
-      throw error;
-    }
+  function toStoredCover(coverPath: string): Promise<StoredCover> {
+    return media.deleteFileOnFailure(coverPath, async () => ({
+      coverPath,
+      spineColor: pickSpineColor(await coverPalette.getSwatches(media.getUri(coverPath))),
+    }));
   }
 
   /** Stores the server's cover. The caller assigns the result to a book. */

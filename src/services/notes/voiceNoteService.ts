@@ -24,15 +24,12 @@ export function createVoiceNoteService({
         waveform: resampleLevels(recording.levels, WAVEFORM_LENGTH),
         createdAt: clock.now(),
       };
-      try {
-        await database.write(async (executor) => {
+      await media.deleteFileOnFailure(voiceNote.fileUri, () =>
+        database.write(async (executor) => {
           await getBook(executor, bookId);
           await insertVoiceNotes(executor, [voiceNote]);
-        });
-      } catch (error) {
-        await media.deleteFiles([voiceNote.fileUri]);
-        throw error;
-      }
+        }),
+      );
       analytics.trackEvent({ name: 'noteCreated', kind: 'voiceNote' });
       return voiceNote;
     },

@@ -45,12 +45,7 @@ export function createBackgroundService({ database, media }: Dependencies<'datab
       const path = await media.savePhoto(background.uri, MAX_PHOTO_SIZE).catch((cause) => {
         throw new AppError('backgroundPhotoFailed', {}, { cause });
       });
-      try {
-        await replaceSetting(path);
-      } catch (error) {
-        await media.deleteFiles([path]);
-        throw error;
-      }
+      await media.deleteFileOnFailure(path, () => replaceSetting(path));
     },
   };
 }

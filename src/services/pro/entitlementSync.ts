@@ -13,7 +13,7 @@ export type SubscriptionDependencies = Dependencies<'analytics' | 'api' | 'billi
 
 const isUnfinished = (purchase: StorePurchase) => !purchase.isFinished;
 
-/** The only writer of the entitlement. Calls are serialized, so no answer overwrites a newer one. */
+/** The only writer of the entitlement. Calls are serialized, so no response overwrites a newer one. */
 export function createEntitlementSync({
   analytics,
   api,
@@ -69,8 +69,8 @@ export function createEntitlementSync({
 
   return {
     /**
-     * Submits each receipt, stores the answer and only then finishes the purchase. Resolves to the
-     * last answer, or to null if the server accepted no receipt.
+     * Submits each receipt, stores the response and only then finishes the purchase. Resolves to the
+     * last response, or to null if the server accepted no receipt.
      */
     verifyPurchases: (purchases: StorePurchase[]) => enqueue(() => verifyPurchases(purchases)),
     /**

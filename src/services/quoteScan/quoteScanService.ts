@@ -123,12 +123,9 @@ export function createQuoteScanService({
         throw new AppError('noteTooLong', { maxLength: MAX_NOTE_LENGTH });
       }
       const photoPath = await media.savePhoto(photo.uri, MAX_PHOTO_SIZES.storage);
-      try {
-        await insertCountedQuotes(bookId, photoPath, quotes);
-      } catch (error) {
-        await media.deleteFiles([photoPath]);
-        throw error;
-      }
+      await media.deleteFileOnFailure(photoPath, () =>
+        insertCountedQuotes(bookId, photoPath, quotes),
+      );
       quotes.forEach(() => analytics.trackEvent({ name: 'noteCreated', kind: 'scannedQuote' }));
     },
   };

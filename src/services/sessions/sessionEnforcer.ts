@@ -108,9 +108,9 @@ export function createSessionEnforcer(
   }
 
   async function disableBlocking(session: Session, code: ScreenTimeErrorCode) {
-    const plainSession = { ...session, blocking: false, blockedAppCount: 0 };
+    const nonBlockingSession = { ...session, blocking: false, blockedAppCount: 0 };
     await database.write(async (executor) => {
-      await updateSessionState(executor, plainSession);
+      await updateSessionState(executor, nonBlockingSession);
       const failure = BLOCKING_FAILURES[code] ?? 'registrationFailed';
       await writeSetting(executor, sessionSettings.blockingFailure, failure);
     }, SESSION_SCOPE);
@@ -118,7 +118,7 @@ export function createSessionEnforcer(
     if (code === 'ERR_INVALID_SELECTION' || authorization === 'denied') {
       await appSelector.discardSelection();
     }
-    return enforceSession(plainSession);
+    return enforceSession(nonBlockingSession);
   }
 
   async function measureClockOffset(session: Session): Promise<number> {

@@ -154,7 +154,7 @@ export function createSessionService(
     selectApps: appSelector.selectApps,
 
     /**
-     * Commits a session and then blocks. If blocking fails, the session runs plain.
+     * Commits a session and then blocks. If blocking fails, the session runs without a block.
      * @throws AppError `sessionLengthInvalid`, `sessionAlreadyActive` or `sessionNeedsReadingShelf`
      */
     async startSession(request: SessionRequest): Promise<void> {

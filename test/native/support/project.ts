@@ -1,9 +1,7 @@
 import { execFile } from 'node:child_process';
-import { mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll } from 'vitest';
 
 export const projectRoot = path.resolve(__dirname, '../../..');
 
@@ -30,13 +28,6 @@ export const listDirectories = (parent: string) =>
 /** Returns the distinct values of `pattern`'s first group, sorted. */
 export const findCaptures = (text: string, pattern: RegExp) =>
   [...new Set([...text.matchAll(pattern)].map((match) => match[1]))].sort();
-
-/** Call at the top level of a test file; the directory is deleted after its tests. */
-export function createTemporaryDirectory() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'hushleaf-native-'));
-  afterAll(() => rmSync(directory, { recursive: true, force: true }));
-  return directory;
-}
 
 /** Resolves with standard output, and rejects with standard error on a non-zero exit code. */
 export async function runCommand(command: string, args: string[], cwd = projectRoot) {

@@ -14,7 +14,7 @@ export function setUpSubscriptionFixture() {
   const answerProvider = { generateAnswer: async () => 'Idealism [2].' };
   const stores = {};
   const context = {};
-  const buildServerWith = (receiptVerifiers) =>
+  const buildSubscriptionServer = (receiptVerifiers) =>
     buildTestServer({ pool: context.pool, clock, logger, answerProvider, receiptVerifiers });
 
   beforeAll(async () => {
@@ -22,7 +22,7 @@ export function setUpSubscriptionFixture() {
     stores.appStore = await startLocalAppStore(clock);
     stores.googlePlay = await startLocalGooglePlay(clock);
     context.pool = database.pool;
-    context.server = await buildServerWith({
+    context.server = await buildSubscriptionServer({
       appStore: stores.appStore.createVerifier(),
       googlePlay: stores.googlePlay.createVerifier(),
     });
@@ -40,7 +40,9 @@ export function setUpSubscriptionFixture() {
 
   /** With `receiptVerifiers`, the client talks to a second instance that uses them. */
   async function createClient(receiptVerifiers?, headers?) {
-    const server = receiptVerifiers ? await buildServerWith(receiptVerifiers) : context.server;
+    const server = receiptVerifiers
+      ? await buildSubscriptionServer(receiptVerifiers)
+      : context.server;
     const client = createTestClient(server, headers);
     return {
       ...client,

@@ -6,14 +6,14 @@ const FILE_WRITE_METHODS = ['writeBytes', 'openWriter', 'copyFromUri', 'moveFile
 /**
  * Runs `operation` once for each write that it makes to a file, the database or the cloud, and
  * interrupts it at that write. With 'failure' the write rejects; with 'kill' neither it nor any
- * later write completes. `verify` receives the relaunched app and the operation's outcome.
+ * later write completes. `verifyApp` receives the relaunched app and the operation's outcome.
  * @returns The number of writes.
  */
-export async function interruptEachWrite(mode, { library, prepare, operation, verify }) {
+export async function interruptEachWrite(mode, { library, prepareApp, operation, verifyApp }) {
   for (let faultIndex = 0; ; faultIndex++) {
     const connection = openNodeConnection();
     const firstApp = await createBackupTestApp(library, { connection });
-    await prepare?.(firstApp);
+    await prepareApp?.(firstApp);
     const { openDatabase: _openDatabase, ...device } = firstApp.device;
 
     let writeCount = 0;
@@ -59,7 +59,7 @@ export async function interruptEachWrite(mode, { library, prepare, operation, ve
     ]);
     // SQLite discards an open transaction when its process dies.
     if (outcome === 'killed') await connection.queryRows('ROLLBACK', []).catch(() => undefined);
-    await verify(await createBackupTestApp(undefined, { ...device, connection }), outcome);
+    await verifyApp(await createBackupTestApp(undefined, { ...device, connection }), outcome);
     connection.close();
     if (writeCount <= faultIndex) return writeCount;
   }

@@ -18,7 +18,7 @@ const SYNTAX_FRAGMENTS = [
   "'",
 ];
 
-const list = (item, maxLength = 3) => fc.array(item, { maxLength });
+const createArrayArbitrary = (item, maxLength = 3) => fc.array(item, { maxLength });
 const text = fc.oneof(
   fc.string({ unit: 'grapheme', minLength: 1 }),
   fc.string({ unit: fc.constantFrom(...SYNTAX_FRAGMENTS), minLength: 1 }),
@@ -43,7 +43,7 @@ const readPlan = fc.record({
   status: fc.constantFrom('finished', 'abandoned', 'active'),
   date: fc.option(date),
   fields: fc.record({ rating, format, startPosition: fc.nat(50) }),
-  log: list(
+  log: createArrayArbitrary(
     fc.record({
       date,
       minutes: fc.option(fc.integer({ min: 1, max: 240 })),
@@ -56,7 +56,7 @@ const readPlan = fc.record({
 const bookPlan = fc.record({
   fields: fc.record({
     title: text,
-    authors: list(text),
+    authors: createArrayArbitrary(text),
     isbn13: fc.option(fc.stringMatching(/^978\d{10}$/)),
     year: fc.option(fc.integer({ min: -800, max: 2026 })),
     coverUrl: fc.option(fc.nat().map((coverId) => `/covers/${coverId}`)),
@@ -70,16 +70,18 @@ const bookPlan = fc.record({
   }),
   cover: fc.option(mediaBytes),
   isShelvedAgain: fc.boolean(),
-  reads: list(readPlan),
-  notes: list(noteText),
-  quotes: list(fc.record({ text, page: length, source: fc.constantFrom(...QUOTE_SOURCES) })),
+  reads: createArrayArbitrary(readPlan),
+  notes: createArrayArbitrary(noteText),
+  quotes: createArrayArbitrary(
+    fc.record({ text, page: length, source: fc.constantFrom(...QUOTE_SOURCES) }),
+  ),
   quotePhoto: fc.option(mediaBytes),
-  voiceNotes: list(
+  voiceNotes: createArrayArbitrary(
     fc.record({
       bytes: mediaBytes,
       durationSec: fc.nat(600),
       transcript: fc.option(text),
-      waveform: list(fc.double({ min: 0, max: 1, noNaN: true })),
+      waveform: createArrayArbitrary(fc.double({ min: 0, max: 1, noNaN: true })),
     }),
     2,
   ),

@@ -25,7 +25,7 @@ beforeAll(async () => {
 const createOldApp = () => createBackupTestApp(buildCompleteLibrary('old'));
 
 /** Applies `edit` to the parsed backup, and gives the result a valid checksum. */
-function forgeBackup(edit) {
+function createEditedBackup(edit) {
   const document = JSON.parse(backupText);
   edit(document);
   return formatBackup(document);
@@ -102,7 +102,7 @@ describe('export and restore', () => {
 
   test('can be undone, even after shared media was deleted, and the undo can be undone', async () => {
     const app = await createBackupTestApp(buildCompleteLibrary('new'));
-    await app.restoreText(forgeBackup((document) => (document.notes = [])));
+    await app.restoreText(createEditedBackup((document) => (document.notes = [])));
     await app.runSql('delete from voice_notes');
     await app.device.files.deleteFile('media/new-voice.m4a');
     const editedDump = await app.dumpLibrary();
@@ -137,7 +137,7 @@ describe('a refused file changes nothing', () => {
 
   test('newer', () =>
     expectRefusal('backupTooNew', [
-      forgeBackup((document) => (document.schemaVersion = 2)),
+      createEditedBackup((document) => (document.schemaVersion = 2)),
       '{ "format": "hushleaf-backup", "schemaVersion": 10, "library": {} }',
     ]));
 
@@ -176,11 +176,11 @@ describe('a refused file changes nothing', () => {
     return expectRefusal(
       'backupInvalid',
       paths.flatMap((path) => [
-        forgeBackup((document) => (document.media[0].path = path)),
-        forgeBackup((document) => (document.books[0].coverPath = path)),
-        forgeBackup((document) => (document.quotes[0].photoUri = path)),
-        forgeBackup((document) => (document.voiceNotes[0].fileUri = path)),
-        forgeBackup((document) => (document.background = path)),
+        createEditedBackup((document) => (document.media[0].path = path)),
+        createEditedBackup((document) => (document.books[0].coverPath = path)),
+        createEditedBackup((document) => (document.quotes[0].photoUri = path)),
+        createEditedBackup((document) => (document.voiceNotes[0].fileUri = path)),
+        createEditedBackup((document) => (document.background = path)),
       ]),
     );
   });
@@ -197,7 +197,7 @@ describe('a refused file changes nothing', () => {
         (document) => (document.settings = [{ key: 'entitlement', value: '{"isPro":true}' }]),
         (document) => delete document.notes,
         (document) => delete document.media,
-      ].map(forgeBackup),
+      ].map(createEditedBackup),
     ));
 
   test('duplicates and unresolved references under a valid checksum', () =>
@@ -209,7 +209,7 @@ describe('a refused file changes nothing', () => {
         (document) => document.reads.push({ ...document.reads[2], id: 'second-active-read' }),
         (document) => (document.sessions[0].readId = 'unknown'),
         (document) => (document.progressEntries[2].readId = 'unknown'),
-      ].map(forgeBackup),
+      ].map(createEditedBackup),
     ));
 });
 
@@ -227,7 +227,7 @@ describe('a forged file with a valid checksum', () => {
       usageCounter: { cloudAnswers: 0, quotesScanned: 0 },
     };
     await app.restoreText(
-      forgeBackup((document) => {
+      createEditedBackup((document) => {
         const resetSettings = Object.fromEntries(expectedSettings.map(([key]) => [key, null]));
         Object.assign(document, resetSettings, claims, { settings: claims });
         document.books[0].coverUrl = 'https://covers.invalid/1.jpg';
@@ -254,7 +254,7 @@ describe('a forged file with a valid checksum', () => {
       (document) => (document.progressEntries[1].endPosition = 5_000),
       (document) => (document.reads[0].startPosition = 5_000),
     ]) {
-      await app.restoreText(forgeBackup(edit));
+      await app.restoreText(createEditedBackup(edit));
       expect(await findInvariantViolations(app.runSql)).toEqual([]);
       expect(await app.backup.countRecords()).toMatchObject({
         books: 2,

@@ -1,33 +1,23 @@
-import {
-  copyFileSync,
-  mkdtempSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
-import { tmpdir } from 'node:os';
+import { copyFileSync, mkdtempSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createDatabase } from '@/db/database';
 import { HOUR_MS } from '@/domain/localDate';
 import { launchRecoveryServices, launchServices } from '@/services/launchServices';
 import { openNodeConnection } from '../../../dev/node/sqlite';
 import { buildCompleteLibrary } from '../../../dev/sample/completeLibrary';
 import { createClippingsText, createGoodreadsCsv } from '../../support/importFiles';
+import { createTemporaryDirectory } from '../../support/temporaryDirectory';
 import { createBackupTestApp } from './backupTestApp';
 import { interruptEachWrite } from './faultInjection';
 
 const FIXTURE_DIRECTORY = join(__dirname, '../../fixtures/backup');
 
-function createTemporaryDirectory() {
-  const directory = mkdtempSync(join(tmpdir(), 'hushleaf-backup-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
-  return directory;
-}
+const rootDirectory = createTemporaryDirectory();
+const createTestDirectory = () => mkdtempSync(join(rootDirectory, 'phone-'));
 
 test('recovery restores into a new file and keeps the damaged one and its media', async () => {
-  const directory = createTemporaryDirectory();
+  const directory = createTestDirectory();
   const damagedContent = 'not a database'.repeat(100);
   writeFileSync(join(directory, 'hushleaf.db'), damagedContent);
   const backupText = await (await createBackupTestApp(buildCompleteLibrary('new'))).exportText();
@@ -70,7 +60,7 @@ describe('files of released versions', () => {
   });
 
   test.each(listFixtures('database'))('%s migrates to the current schema', async (name) => {
-    const path = join(createTemporaryDirectory(), name);
+    const path = join(createTestDirectory(), name);
     copyFileSync(join(FIXTURE_DIRECTORY, name), path);
     const app = await createBackupTestApp(undefined, { connection: openNodeConnection(path) });
     const schemaQuery = `select object.name, column.name from sqlite_schema object
@@ -114,7 +104,7 @@ test('a backup reproduces a library imported from files with extreme values', as
 test('a file is removed only if it is unused at two launches in a row', async () => {
   const app = await createBackupTestApp(buildCompleteLibrary('old'));
   const usedPaths = [...app.listLocalPaths(), 'media/pending.jpg'];
-  for (const path of ['media/orphan.jpg', 'media/pending.jpg', 'cache/export.csv']) {
+  for (const path of ['media/unreferenced.jpg', 'media/pending.jpg', 'cache/export.csv']) {
     await app.device.files.writeBytes(path, new Uint8Array(1));
   }
   await app.backup.removeUnusedFiles();
@@ -132,7 +122,7 @@ describe.each(['failure', 'kill'])('a %s at each write', (mode) => {
     const writeCount = await interruptEachWrite(mode, {
       library: buildCompleteLibrary('old'),
       operation: (app) => app.restoreText(text),
-      async verify(app, outcome) {
+      async verifyApp(app, outcome) {
         await app.backup.removeUnusedFiles();
         await app.backup.removeUnusedFiles();
         const isRestored = (await app.backup.getRestorePoint()) !== null;
@@ -150,7 +140,7 @@ describe.each(['failure', 'kill'])('a %s at each write', (mode) => {
     let currentDump;
     const writeCount = await interruptEachWrite(mode, {
       library: buildCompleteLibrary('old'),
-      async prepare(app) {
+      async prepareApp(app) {
         for (let index = 0; index < 2; index++) {
           await app.backup.backUpNow();
           await app.runSql('update goals set target_books = target_books + 1');
@@ -159,7 +149,7 @@ describe.each(['failure', 'kill'])('a %s at each write', (mode) => {
         currentDump ??= await app.dumpLibrary();
       },
       operation: (app) => app.backup.backUpNow(),
-      async verify(app, outcome) {
+      async verifyApp(app, outcome) {
         expect(await app.dumpLibrary()).toEqual(currentDump);
         const names = (await app.backup.listCloudBackups()).map(({ name }) => name);
         expect(names).toContain((await app.backup.getCloudStatus()).lastUpload.name);

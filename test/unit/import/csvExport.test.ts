@@ -6,8 +6,9 @@ import { BOOK_FORMATS, SHELVES } from '@/domain/books/book';
 import { addDays, toLocalDate } from '@/domain/localDate';
 import { collapseWhitespace } from '@/domain/text';
 import { createLibraryBuilder } from '../../../dev/sample/libraryBuilder';
-import { createIsbn13, importContent } from '../../support/importFiles';
+import { importContent } from '../../support/importFiles';
 import { findInvariantViolations } from '../../support/invariants';
+import { createIsbn13 } from '../../support/isbn';
 import { createTestApp } from '../../support/testApp';
 
 const text = fc

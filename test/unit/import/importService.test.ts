@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import dayjs from 'dayjs';
 import fc from 'fast-check';
 import Papa from 'papaparse';
@@ -13,12 +12,12 @@ import {
   generateGoodreadsCsv,
   importContent,
   parseContent,
+  readImportFixture,
 } from '../../support/importFiles';
 import { findInvariantViolations } from '../../support/invariants';
 import { createTestApp } from '../../support/testApp';
 
-const readFixture = (name) => readFileSync(`test/fixtures/import/${name}`);
-const CASES = JSON.parse(readFixture('expected.json'));
+const CASES = JSON.parse(readImportFixture('expected.json'));
 const countRecords = async (app) =>
   (
     await app.runSql(
@@ -31,7 +30,7 @@ describe('fixtures', () => {
     '$file as $importer gives its expected result',
     async ({ file, importer, library, dateOrder, expected }) => {
       expect(
-        await inspectImport(readFixture(file), {
+        await inspectImport(readImportFixture(file), {
           library,
           dateOrder,
           isClippingsExpected: importer === 'clippings',
@@ -45,9 +44,11 @@ describe('fixtures', () => {
     async ({ file, library = [], dateOrder }) => {
       const app = await createTestApp();
       await app.seedLibrary(createSeedRecords(library));
-      await importContent(app, readFixture(file), { dateOrder });
+      await importContent(app, readImportFixture(file), { dateOrder });
       const recordCount = await countRecords(app);
-      expect(countPlannedItems(await importContent(app, readFixture(file), { dateOrder }))).toBe(0);
+      expect(
+        countPlannedItems(await importContent(app, readImportFixture(file), { dateOrder })),
+      ).toBe(0);
       expect(await countRecords(app)).toBe(recordCount);
       expect(await findInvariantViolations(app.runSql)).toEqual([]);
       expect(await app.device.files.listFiles('cache')).toEqual([]);
@@ -57,7 +58,7 @@ describe('fixtures', () => {
   test.each(['goodreads-basic.csv', 'storygraph-basic.csv'])(
     '%s gives the same books when re-saved',
     async (file) => {
-      const text = readFixture(file).toString();
+      const text = readImportFixture(file).toString();
       const { data } = Papa.parse(text, { skipEmptyLines: true });
       const formatDates = (format) =>
         Papa.unparse(
@@ -101,7 +102,7 @@ describe('fixtures', () => {
       const { file, library, expected } = CASES.find(
         (testCase) => testCase.file === 'clippings-english.txt',
       );
-      const text = readFixture(file).toString().replace(/\r?\n/g, lineEnd);
+      const text = readImportFixture(file).toString().replace(/\r?\n/g, lineEnd);
       expect(await inspectImport(Buffer.from(text), { library })).toEqual(expected);
     },
   );
@@ -110,7 +111,7 @@ describe('fixtures', () => {
     const { file, expected } = CASES.find(
       (testCase) => testCase.file === 'clippings-languages.txt',
     );
-    const text = readFixture(file)
+    const text = readImportFixture(file)
       .toString()
       .replace(/^[-–] .*/gm, (line) => line.normalize('NFD'));
     expect(await inspectImport(Buffer.from(text))).toEqual(expected);
@@ -154,7 +155,7 @@ describe('fixtures', () => {
                 Buffer.from(insertion),
                 current.subarray(offset + removedCount),
               ]);
-            }, readFixture(name))
+            }, readImportFixture(name))
             .subarray(0, byteCount);
           await app.runSql('delete from books');
           const runImport = () => importContent(app, bytes, { dateOrder: 'dayFirst' });
@@ -198,7 +199,7 @@ describe('transaction', () => {
 
   test('two commits of one preview add its books once', async () => {
     const app = await createTestApp();
-    const file = await parseContent(app, readFixture('goodreads-basic.csv'));
+    const file = await parseContent(app, readImportFixture('goodreads-basic.csv'));
     const plans = await Promise.all(
       [1, 2].map(() => app.services.imports.commitImport(file, { isLookupAllowed: false })),
     );

@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { AppError } from '@/domain/appError';
 import { createLibraryBuilder } from '../../../dev/sample/libraryBuilder';
-import { createGoodreadsCsv, createIsbn13, importContent } from '../../support/importFiles';
+import { createGoodreadsCsv, importContent } from '../../support/importFiles';
 import { findInvariantViolations } from '../../support/invariants';
+import { createIsbn13 } from '../../support/isbn';
 import { createTestApp } from '../../support/testApp';
 
 const ISBNS = [1, 2, 3].map(createIsbn13);

@@ -1,7 +1,6 @@
 import { answerRequestSchema } from '@hushleaf/contract/answers';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test, vi } from 'vitest';
-import { updateEntitlement } from '@/db/repositories/entitlementRepository';
 import { toAnswerRequest } from '@/domain/ask/selectedNotes';
 import { DAY_MS } from '@/domain/localDate';
 import { appSettings } from '@/domain/settings';
@@ -47,7 +46,7 @@ const LIBRARY = [
   ['L’Étranger', 'Albert Camus', { absurd: 'Il accepte l’absurde.' }],
   ['النبي', 'جبران', { liberty: 'الحُرية مسؤولية' }],
 ];
-const APPROVE_ALL = async (notes) => notes;
+const approveAllNotes = async (notes) => notes;
 
 async function createAskApp(library = LIBRARY) {
   const app = await createTestApp();
@@ -63,7 +62,7 @@ async function createAskApp(library = LIBRARY) {
     select: (request) => app.database.read((executor) => selectNotes(executor, request)),
     enableCloud: (isEnabled = true) =>
       app.services.settings.setValue(appSettings.cloudAiEnabled, isEnabled),
-    askQuestion: (question = 'What about money?', requestConsent = APPROVE_ALL) =>
+    askQuestion: (question = 'What about money?', requestConsent = approveAllNotes) =>
       app.services.ask.askQuestion({ question }, requestConsent),
   };
 }
@@ -241,7 +240,7 @@ describe('cloud answers', () => {
     app.requestSpy.mockClear();
     await expect(app.askQuestion()).rejects.toMatchObject({ code: 'monthlyLimitReached' });
     expect(app.requestSpy).not.toHaveBeenCalled();
-    await app.database.write((executor) => updateEntitlement(executor, { isPro: true }));
+    await app.setProAccess(true);
     expect(await getCloudUsage()).toMatchObject({ remaining: 95 });
     app.device.clock.advanceTime(17 * DAY_MS);
     expect(await getCloudUsage()).toMatchObject({ remaining: 100, resetsAt: Date.UTC(2026, 7) });

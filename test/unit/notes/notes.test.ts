@@ -149,19 +149,19 @@ describe('deletion', () => {
       ),
     );
     await app.device.files.writeBytes(photoUri, new Uint8Array([1]));
-    const purgeAfter = async (durationMs) => {
+    const purgeMediaAfter = async (durationMs) => {
       app.device.clock.advanceTime(durationMs);
       await app.notes.purgeDeletedMedia();
       return app.listMedia();
     };
     const [first, second, third] = await app.listEntries();
     await app.notes.deleteEntry(first);
-    expect(await purgeAfter(UNDO_TIMEOUT_MS)).toEqual([photoUri]);
+    expect(await purgeMediaAfter(UNDO_TIMEOUT_MS)).toEqual([photoUri]);
     await app.notes.deleteEntry(second);
     app.device.clock.advanceTime(UNDO_TIMEOUT_MS);
     const undo = await app.notes.deleteEntry(third);
-    expect(await purgeAfter(0)).toEqual([photoUri]);
-    expect(await purgeAfter(UNDO_TIMEOUT_MS)).toEqual([]);
+    expect(await purgeMediaAfter(0)).toEqual([photoUri]);
+    expect(await purgeMediaAfter(UNDO_TIMEOUT_MS)).toEqual([]);
     await expect(undo()).rejects.toMatchObject({ code: 'noteUndoExpired' });
   });
 

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { updateEntitlement } from '@/db/repositories/entitlementRepository';
+import { HOUR_MS } from '@/domain/localDate';
 import { createLibraryBuilder } from '../../../dev/sample/libraryBuilder';
 import { createTestApp } from '../../support/testApp';
 
@@ -75,7 +75,7 @@ test('the count resets at local midnight, not at midnight UTC', async () => {
   vi.stubEnv('TZ', 'America/Los_Angeles');
   const app = await createScanApp({ now: Date.parse('2026-06-15T16:00:00-07:00') });
   await app.saveTexts('A', 'B');
-  app.device.clock.advanceTime(8 * 3_600_000 - 1);
+  app.device.clock.advanceTime(8 * HOUR_MS - 1);
   expect((await app.getCounts()).remaining).toBe(0);
   app.device.clock.advanceTime(1);
   await app.saveTexts('C');
@@ -84,11 +84,9 @@ test('the count resets at local midnight, not at midnight UTC', async () => {
 
 test('Pro has no limit, and the limit returns when Pro ends', async () => {
   const app = await createScanApp();
-  const setPro = (isPro) =>
-    app.database.write((executor) => updateEntitlement(executor, { isPro }));
-  await setPro(true);
+  await app.setProAccess(true);
   await app.saveTexts('A', 'B', 'C');
   expect(await app.getCounts()).toEqual({ quotes: 3, files: 1, remaining: Infinity });
-  await setPro(false);
+  await app.setProAccess(false);
   expect((await app.getCounts()).remaining).toBe(0);
 });

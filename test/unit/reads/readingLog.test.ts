@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { DAY_MS } from '@/domain/localDate';
 import { getPreviousRating } from '@/domain/reads/readHistory';
 import { splitTags, suggestTags } from '@/domain/reads/tags';
 import { getErrorMessage } from '@/i18n/format';
@@ -145,7 +146,7 @@ describe('shelf moves', () => {
     );
     await expectRefusal(app.moveBook('finish', { finishedAt: '2026-06-16' }), 'readDateInFuture');
     await expectRefusal(app.moveBook('finish', { finishedAt: '2026-06-31' }), 'readDateInvalid');
-    app.device.clock.shiftWallClock(-15 * 86_400_000);
+    app.device.clock.shiftWallClock(-15 * DAY_MS);
     await app.moveBook('finish', { finishedAt: '2026-06-01' });
     expect(await app.reads.getYearProgress(2026)).toEqual({ finishedCount: 1, targetBooks: null });
   });

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { deleteLibraryRecords } from '@/db/repositories/backupRepository';
-import { updateEntitlement } from '@/db/repositories/entitlementRepository';
 import { bookTags } from '@/db/schema/books';
 import { progressEntries } from '@/db/schema/progress';
 import { reads } from '@/db/schema/reads';
@@ -184,7 +183,7 @@ async function expectNaiveResults({ database, services: { stats } }) {
 
 test('every aggregate equals a naive calculation after random inserts, edits and deletes', async () => {
   const app = await createTestApp();
-  await app.database.write((executor) => updateEntitlement(executor, { isPro: true }));
+  await app.setProAccess(true);
   const deleteLibrary = () => app.database.write(deleteLibraryRecords);
   const property = fc.asyncProperty(
     library,

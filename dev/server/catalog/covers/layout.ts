@@ -1,4 +1,4 @@
-import type { Random } from '../../../artwork/random';
+import type { Random } from '../../../random';
 import type { Palette } from './palettes';
 import type { TextBox } from './renderText';
 

@@ -1,5 +1,5 @@
 import { drawFlower, drawLeaf, drawSprig } from '../../../artwork/plants';
-import { getCyclicItem, pickItem } from '../../../artwork/random';
+import { getCyclicItem, pickItem } from '../../../random';
 import {
   drawCircle,
   drawGrid,

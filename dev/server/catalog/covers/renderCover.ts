@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { createRandom, pickItem } from '../../../artwork/random';
+import { createRandom, pickItem } from '../../../random';
 import { createSvg, drawRectangle } from '../../../artwork/svg';
 import type { DevBook } from '../books';
 import { GEOMETRIC_LAYOUTS } from './geometricLayouts';

@@ -1,4 +1,4 @@
-import { getCyclicItem, pickItem } from '../../../artwork/random';
+import { getCyclicItem, pickItem } from '../../../random';
 import {
   drawCircle,
   drawGrid,

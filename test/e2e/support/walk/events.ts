@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/localDate';
-import { pickItem } from '../../../../dev/artwork/random';
+import { pickItem } from '../../../../dev/random';
 import { NETWORK_MODES } from '../../../../dev/fakes/network';
 import { getRoutePath, ROUTE_NAMES } from '../routes';
 

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createRandom, pickItem } from '../../../../dev/artwork/random';
+import { createRandom, pickItem } from '../../../../dev/random';
 import { installFaultDetector } from '../faultDetector';
 import { getRouteName } from '../routes';
 import { installSettling, waitUntilSettled } from '../settling';

@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '@/domain/localDate';
 
 /** The expected state of one session. It accumulates durations and uses no timestamp. */
 export function createSessionModel(plannedMinutes) {
