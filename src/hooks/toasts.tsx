@@ -1,19 +1,28 @@
 import { t } from 'i18next';
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { toast } from 'sonner-native';
 import { useAppTheme } from '@/contexts/theme';
 import { getErrorMessage } from '@/i18n/format';
 import { MIN_TOUCH_SIZE } from '@/theme/metrics';
 import { textVariants } from '@/theme/typography';
+import { announceText } from './announcements';
 
 const LONG_DURATION_MS = 8_000;
 
+/** The library relies on `aria-live`, which iOS ignores. */
+function announceToast(message: string): void {
+  if (Platform.OS === 'ios') announceText(message);
+}
+
 export function showToast(message: string): void {
   toast.success(message);
+  announceToast(message);
 }
 
 export function showErrorToast(error: unknown): void {
-  toast.error(getErrorMessage(error), { duration: LONG_DURATION_MS, important: true });
+  const message = getErrorMessage(error);
+  toast.error(message, { duration: LONG_DURATION_MS, important: true });
+  announceToast(message);
 }
 
 /** The library's own action button has no accessibility role. */
@@ -39,6 +48,7 @@ export function showUndoToast(message: string, undo: () => Promise<unknown>): vo
     duration: LONG_DURATION_MS,
     action: <UndoButton onPress={handleUndo} />,
   });
+  announceToast(message);
 }
 
 const styles = StyleSheet.create({

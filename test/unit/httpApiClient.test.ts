@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { REQUEST_TIMEOUT_MS } from '@/services/api/apiClient';
 import { createHttpApiClient } from '@/services/api/httpApiClient';
 import { createFakeKeyValueStorage } from '../../dev/fakes/keyValueStorage';
 import { createMemoryState } from '../../dev/fakes/state';
@@ -38,4 +39,13 @@ test.each([
 ])('status %j with body %j rejects with %s', async (status, body, code) => {
   const { api } = await createClient(status, body);
   await expect(api.searchBooks('emma')).rejects.toMatchObject({ code });
+});
+
+test('a network error after the request timeout has elapsed rejects with timeout', async () => {
+  const { api } = await createClient(null, '');
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const request = api.fetchCover('/covers/1');
+  vi.advanceTimersByTime(REQUEST_TIMEOUT_MS);
+  await expect(request).rejects.toMatchObject({ code: 'timeout' });
 });

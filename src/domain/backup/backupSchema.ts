@@ -53,7 +53,7 @@ export const recordSchemas = {
       .catch(null),
     coverPath: mediaPath.nullable(),
     isLookupPending: z.boolean(),
-    spineColor: z.string().regex(/^#[\da-f]{3,8}$/i),
+    spineColor: z.string().regex(/^#[\da-f]{6}$/i),
     pageCount: length,
     audioMinutes: length,
     format,

@@ -17,9 +17,12 @@ const ANONYMOUS_ID_KEY = 'anonymousId';
 /** For responses whose body is not the API's JSON error. */
 const STATUS_CODES: Record<number, ApiErrorCode> = { 404: 'notFound', 429: 'rateLimited' };
 
-function toAppError(error: unknown): unknown {
+function toAppError(error: unknown, hasTimeoutElapsed: boolean): unknown {
   if (!isAxiosError(error) || error.code === 'ERR_CANCELED') return error;
-  if (!error.response) return new AppError(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  if (!error.response) {
+    // React Native on Android reports OkHttp's call timeout as a network error.
+    return new AppError(error.code === 'ETIMEDOUT' || hasTimeoutElapsed ? 'timeout' : 'offline');
+  }
   const { data, status } = error.response;
   const code = errorResponseSchema.safeParse(data).data?.error.code;
   return new AppError(code ?? STATUS_CODES[status] ?? 'internalError', { status });
@@ -32,10 +35,15 @@ export function createHttpApiClient(
   const http = axios.create({
     baseURL: baseUrl,
     allowAbsoluteUrls: false,
-    timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });
-  http.interceptors.response.use(undefined, (error) => Promise.reject(toAppError(error)));
+
+  function fetchResponse<Body>({ timeout = REQUEST_TIMEOUT_MS, ...config }: AxiosRequestConfig) {
+    const startedAtMs = performance.now();
+    return http.request<Body>({ ...config, timeout }).catch((error: unknown) => {
+      throw toAppError(error, performance.now() - startedAtMs >= timeout);
+    });
+  }
 
   const getAnonymousId = createStoredIdGetter(secureStorage, ANONYMOUS_ID_KEY, createId);
 
@@ -45,7 +53,7 @@ export function createHttpApiClient(
     config: AxiosRequestConfig = {},
   ): Promise<Body> {
     const headers = { Authorization: `Bearer ${await getAnonymousId()}` };
-    const response = await http.request({
+    const response = await fetchResponse({
       url,
       method: config.data ? 'POST' : 'GET',
       headers,
@@ -66,7 +74,8 @@ export function createHttpApiClient(
         .books,
     resolveCoverUrl: (url) => http.getUri({ url }),
     async fetchCover(coverUrl) {
-      const { data, headers } = await http.get<ArrayBuffer>(coverUrl, {
+      const { data, headers } = await fetchResponse<ArrayBuffer>({
+        url: coverUrl,
         responseType: 'arraybuffer',
       });
       const extension = /^image\/(\w+)/.exec(String(headers['content-type']))?.[1];

@@ -8,6 +8,7 @@ import { findCurrentSession } from '@/db/repositories/sessionRepository';
 import { getCurrentStreak } from '@/db/repositories/streakRepository';
 import type { Book } from '@/domain/books/book';
 import { addDays, toLocalDate, toLocalNoon } from '@/domain/localDate';
+import { toPercent } from '@/domain/progress/positionDraft';
 import { getPlannedMs, getUnlockAtMs } from '@/domain/sessions/sessionTiming';
 import { formatPosition } from '@/i18n/positionLabels';
 import type { LocalNotification } from '@/platform/notifications';
@@ -30,7 +31,8 @@ async function readIdleStatus(executor: Executor, nowMs: number): Promise<Sessio
   return {
     state: 'idle',
     book: book && toStatusBook(book),
-    progressFraction: read?.length ? position / read.length : null,
+    // Widgets round down, so the fraction is rounded here to the percentage that the app shows.
+    progressFraction: read?.length ? toPercent(position, read.length) / 100 : null,
     progressLabel: read && formatPosition(read, position),
     streakDayCount: streak.dayCount,
     streakExpiresAtMs: toLocalNoon(expiryDate).setHours(0),

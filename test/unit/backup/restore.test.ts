@@ -190,6 +190,7 @@ describe('a refused file changes nothing', () => {
       'backupInvalid',
       [
         (document) => (document.reads[0].rating = 11),
+        (document) => (document.books[0].spineColor = '#abc'),
         (document) => (document.reads[1].finishedAt = '2024-02-30'),
         (document) => (document.reads[1].finishedAt = '2020-01-01'),
         (document) => (document.sessions[0].readMs = 1e9),
