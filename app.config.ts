@@ -1,15 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
 
-// Expo CLI sets NODE_ENV for every build. Static analysis tools load this file without it.
-if (
-  process.env.NODE_ENV &&
-  !/^https?:\/\/[^\s/]+\S*$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')
-) {
-  throw new Error(
-    'EXPO_PUBLIC_API_URL must be the URL of the API, such as https://api.example.com',
-  );
-}
-
 const APPLICATION_ID = 'app.hushleaf';
 const ICLOUD_CONTAINERS = [`iCloud.${APPLICATION_ID}`];
 const PRIMARY_COLOR = '#7434d9';
@@ -130,4 +120,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default function getConfig(): ExpoConfig {
+  // Expo CLI sets NODE_ENV as it loads the .env files of a build. Earlier calls skip the check.
+  if (process.env.NODE_ENV && !/^https?:\/\/\S+$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+    throw new Error(
+      'EXPO_PUBLIC_API_URL must be the URL of the API, such as https://api.example.com',
+    );
+  }
+  return config;
+}
