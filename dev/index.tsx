@@ -1,5 +1,12 @@
 import './polyfills';
 import { registerRootComponent } from 'expo';
+import { registerSheetDismissal } from './simulator/sheetDismissal';
 import { Simulator } from './simulator/Simulator';
+import { SingleTabGuard } from './simulator/SingleTabGuard';
 
-registerRootComponent(Simulator);
+registerSheetDismissal();
+registerRootComponent(() => (
+  <SingleTabGuard>
+    <Simulator />
+  </SingleTabGuard>
+));

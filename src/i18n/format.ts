@@ -1,15 +1,18 @@
 import { t } from 'i18next';
 import { AppError } from '@/domain/appError';
-import { addDays, type LocalDate, toLocalNoon } from '@/domain/localDate';
+import { addDays, type LocalDate } from '@/domain/localDate';
 
 let locale = 'en';
 let hourCycle: Intl.DateTimeFormatOptions['hourCycle'];
 let numberFormat = new Intl.NumberFormat(locale);
+/** Keyed by their options as JSON. Hermes builds a platform formatter for each instance. */
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
 export function setFormatLocale(languageTag: string, uses24HourClock?: boolean): void {
   locale = languageTag;
   hourCycle = uses24HourClock === undefined ? undefined : uses24HourClock ? 'h23' : 'h12';
   numberFormat = new Intl.NumberFormat(locale);
+  dateFormats.clear();
 }
 
 export function formatNumber(value: number, options?: Intl.NumberFormatOptions): string {
@@ -20,7 +23,12 @@ export function formatDate(
   date: LocalDate,
   options: Intl.DateTimeFormatOptions = { day: 'numeric', month: 'short', year: 'numeric' },
 ): string {
-  return toLocalNoon(date).toLocaleDateString(locale, options);
+  const key = JSON.stringify(options);
+  // A date-only string parses as UTC, so a cached format stays valid in any time zone.
+  const dateFormat =
+    dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+  dateFormats.set(key, dateFormat);
+  return dateFormat.format(Date.parse(date));
 }
 
 /** Like `formatDate`, but writes "Today" and "Yesterday". */

@@ -54,9 +54,10 @@ export function ScanBarcodeScreen({ navigation }: ScreenProps<'ScanBarcode'>) {
             <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
           </View>
         </View>
-        <View role="status" aria-live="polite" style={styles.status}>
+        <View role="status" style={styles.status}>
           {status === 'lookingUp' && <ActivityIndicator aria-hidden color={colors.accentText} />}
           <AppText
+            aria-live="polite"
             color={status === 'scanning' ? 'mutedText' : 'text'}
             isCentered
             style={styles.statusText}

@@ -89,8 +89,8 @@ export function OnboardingPage({
       <FadeInView key={step} aria-hidden style={styles.illustration}>
         {illustration}
       </FadeInView>
-      <View aria-live="polite" style={styles.texts}>
-        <AppText role="heading" variant="title" isCentered>
+      <View style={styles.texts}>
+        <AppText role="heading" aria-live="polite" variant="title" isCentered>
           {title ?? t(`settings.onboarding.${step}.title`)}
         </AppText>
         <AppText variant="paragraph" color="mutedText" isCentered style={styles.message}>
