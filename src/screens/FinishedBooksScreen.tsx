@@ -82,5 +82,5 @@ export function FinishedBooksScreen({ navigation, route }: ScreenProps<'Finished
 
 const styles = StyleSheet.create({
   gutters: { paddingHorizontal: GUTTER },
-  summary: { paddingVertical: 6 },
+  summary: { paddingTop: 6, paddingBottom: 12 },
 });
