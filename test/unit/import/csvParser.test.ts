@@ -187,7 +187,7 @@ describe('CSV rows', () => {
       'A,B,9,n/a,1000,read',
       'Walden,B,4,100,1,wishlist,lent to Sam',
       header,
-      'Sum,,4,100,1,',
+      'Beowulf,,4,100,1,',
       `${longTitle},B,4,100,1,read,lent to Sam`,
       'Cut sho',
     ];
@@ -195,10 +195,22 @@ describe('CSV rows', () => {
     expect(addedRows.map((row) => [row.book.title, ...row.warnings])).toEqual([
       ['A', 'rating', 'pageCount', 'readCount'],
       ['Walden', 'misaligned'],
-      ['Sum', 'noAuthorOrStatus'],
+      ['Beowulf', 'noAuthorOrStatus'],
       [longTitle],
       ['Cut sho', 'truncated'],
     ]);
+  });
+
+  test('skips totals and dividers, and keeps a book with such a title', () => {
+    const lines = [
+      'Title,Author,Read Count,Exclusive Shelf',
+      'Sum,David Eagleman,1,read',
+      '-----',
+      'TOTAL:,,1,',
+      'Average,,1,',
+    ];
+    const plan = completeSteps(planCsvImport(parseFile(lines.join('\n')), []));
+    expect(plan.addedRows.map((row) => row.book.title)).toEqual(['Sum']);
   });
 
   test.each(['"My books\n2024",\n', '"My" books\n', 'sep=,\nMy books\n'])(

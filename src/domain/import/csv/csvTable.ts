@@ -6,6 +6,7 @@ import { findEnd } from '../fileText';
 import { MAX_RECORD_COUNT } from '../limits';
 import { CsvReader } from './csvReader';
 
+const ANNOTATION_PATTERN = /^(?:(?:(?:grand |sub)?totals?|sum|average|count):?|[-=_*`~]{3,})$/i;
 const HEADER_SEARCH_LINE_COUNT = 20;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Excel's delimiter declaration. A spreadsheet does not show it as a row. */
@@ -112,6 +113,11 @@ function isRepeatedHeader(cells: CsvCells): boolean {
   );
 }
 
+/** Whether the row is a total or divider added in a spreadsheet, whose label is not a title. */
+function isAnnotationRow({ title, author, status, dateAdded }: CsvCells): boolean {
+  return !author && !status && !dateAdded && ANNOTATION_PATTERN.test(title);
+}
+
 /**
  * Reads the non-empty data rows.
  * @throws AppError `unclosedQuote`, `tooManyRecords`
@@ -131,6 +137,7 @@ export function* readCsvRows(text: string, header: CsvHeader): Steps<CsvRow[]> {
       cells[column] = format === 'hushleaf' ? unescapeFormula(cell) : cell;
     }
     if (isRepeatedHeader(cells)) continue;
+    if (isAnnotationRow(cells)) cells.title = '';
     if (rows.length === MAX_RECORD_COUNT)
       throw new AppError('tooManyRecords', { limit: MAX_RECORD_COUNT });
     rows.push({
