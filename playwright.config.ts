@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { contextOptions, launchOptions } from './test/support/chromium';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/globalSetup.ts',
   fullyParallel: true,
-  workers: '100%',
+  workers: Math.min(availableParallelism(), 6),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -16,7 +16,7 @@ import {
   View,
 } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentSheet } from '@/contexts/sheets';
 import { useAppTheme } from '@/contexts/theme';
 import { durationsMs, GUTTER, radii } from '@/theme/metrics';
@@ -56,6 +56,7 @@ function SheetHandle() {
 export function Sheet({ title, subtitle, isTitleCentered, onRequestClose, children }: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const { isClosing, closeSheet, setIsGuarded } = useCurrentSheet();
   const sheetRef = useRef<BottomSheet>(null);
@@ -117,7 +118,9 @@ export function Sheet({ title, subtitle, isTitleCentered, onRequestClose, childr
         animationConfigs={ANIMATION}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        topInset={insets.top + GUTTER}
+        topInset={insets.top}
+        // Keeps the sheet off position 0, to which the library does not move it after a resize.
+        maxDynamicContentSize={frame.height - insets.top - GUTTER}
         enablePanDownToClose={!onRequestClose}
         activeOffsetY={[-12, 12]}
         failOffsetX={[-12, 12]}
