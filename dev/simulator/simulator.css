@@ -214,5 +214,5 @@
 /* Focusing a field of a sheet that is sliding in would scroll these `overflow: hidden` views. */
 .phone [aria-modal] > div,
 .phone div:has(> [aria-modal]) {
-  overflow: clip;
+  overflow: clip !important;
 }
