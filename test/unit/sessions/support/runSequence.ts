@@ -48,6 +48,7 @@ export async function runSequence(
   let appCount = 3;
   let hasSelection = false;
   let isClockChanged = false;
+  let deadlineAtReboot = null;
   let hasUnregisteredBlock = false;
   /** The model of the latest stored session. */
   let model = null;
@@ -191,6 +192,7 @@ export async function runSequence(
     reboot() {
       killProcess();
       screenTime.resetUptime();
+      deadlineAtReboot = screenTime.state.getState().deadline;
     },
     revokeAuthorization() {
       screenTime.setAuthorized(false);
@@ -239,6 +241,12 @@ export async function runSequence(
   }
 
   const plans = (await listSessions()).map((session) => session.plannedMinutes);
-  clock.advanceTime(Math.max(15, ...plans) * MINUTE_MS);
+  const planMs = Math.max(15, ...plans) * MINUTE_MS;
+  // Once the new uptime passes `startUptimeMs`, a reboot is undetectable and that much is uncounted.
+  const { deadline } = screenTime.state.getState();
+  const isUptimeStale = isClockChanged && deadline !== null && deadline === deadlineAtReboot;
+  const uncountedMs =
+    isUptimeStale && deadline.startUptimeMs <= planMs ? deadline.startUptimeMs : 0;
+  clock.advanceTime(planMs + uncountedMs);
   assert.equal(getBlockedCount(), 0, 'apps unlock without the app');
 }
